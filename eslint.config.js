@@ -8,10 +8,7 @@ const app = './apps/mobile';
 const server = './apps/server/src';
 const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
-const foldersIn = (path) =>
-  readdirSync(new URL(path, import.meta.url), { withFileTypes: true })
-    .filter((entry) => entry.isDirectory())
-    .map((entry) => entry.name);
+const features = readdirSync(new URL(`${server}/features`, import.meta.url));
 
 const oneWay = (zones) => ({
   'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
@@ -38,7 +35,7 @@ const platform = {
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'test-results', 'playwright-report']),
   expo,
-  ...typescript.configs.recommended.slice(1),
+  { files: ['**/*.{ts,tsx}'], extends: typescript.configs.recommended.slice(1) },
   {
     settings: {
       'import/resolver': { typescript: { project: `${import.meta.dirname}/${app}` } },
@@ -62,7 +59,6 @@ export default defineConfig(
   {
     files: ['**/*.{js,mjs,cjs}'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
-    rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
     files: ['packages/domain/src/**'],
@@ -84,7 +80,7 @@ export default defineConfig(
     ignores: tests,
     rules: oneWay([
       { target: `${server}/platform`, from: `${server}/features` },
-      ...foldersIn(`${server}/features`).map((feature) => ({
+      ...features.map((feature) => ({
         target: `${server}/features/!(${feature})/**`,
         from: `${server}/features/${feature}`,
         except: ['./index.ts'],
