@@ -7,8 +7,10 @@ export const hoursOn = ({ weeklyHours, overrides }: Hours, date: string): Openin
   overrides[date] ?? weeklyHours[weekdayOf(date)] ?? [];
 
 /** A date's windows in order, with those that overlap or touch joined. */
-export function mergeWindows(windows: OpeningWindow[]): OpeningWindow[] {
-  const merged: OpeningWindow[] = [];
+export function mergeWindows<Edge extends string | number>(
+  windows: [Edge, Edge][],
+): [Edge, Edge][] {
+  const merged: [Edge, Edge][] = [];
   for (const [opens, closes] of [...windows].sort(([a], [b]) => (a < b ? -1 : 1))) {
     const last = merged.at(-1);
     if (!last || opens > last[1]) merged.push([opens, closes]);
