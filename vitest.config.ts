@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config';
-import { postgresBinaries } from './test-support/postgres';
+import { postgresBinaries } from './test-support/postgres.ts';
 
 const hasPostgres = postgresBinaries() !== null;
 if (!hasPostgres) {

@@ -1,5 +1,5 @@
 import type { TestProject } from 'vitest/node';
-import { startPostgres } from './postgres';
+import { startPostgres } from './postgres.ts';
 
 /** Gives this project's workers, and no other's, a PostgreSQL at `TEST_POSTGRES_URL`. */
 export default async function setUpPostgres(project: TestProject): Promise<() => Promise<void>> {

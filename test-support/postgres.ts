@@ -4,7 +4,7 @@ import { appendFile, chown, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { freePort } from './free-port';
+import { freePort } from './free-port.ts';
 
 export interface ThrowawayPostgres {
   /** Connects as the superuser. */
