@@ -1,0 +1,1 @@
+export { localPushGateway as createPushGateway } from '../realtime/push-gateway';

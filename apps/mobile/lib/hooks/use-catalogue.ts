@@ -1,0 +1,18 @@
+import type { Catalogue, SlotDays, SlotsQuery } from '@foyer/domain';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { catalogueApi } from '../api/catalogue';
+import { shortLived } from '../api/query-client';
+import { keys } from './query-keys';
+
+export const useCatalogue = (): UseQueryResult<Catalogue> =>
+  useQuery({ queryKey: keys.catalogue, queryFn: catalogueApi.whole });
+
+/** Spread into a query of free times: others are booking them while the screen is open. */
+export const liveSlots = { ...shortLived, staleTime: 0, refetchInterval: 10_000 };
+
+export const useSlots = (serviceId: string, query: SlotsQuery): UseQueryResult<SlotDays> =>
+  useQuery({
+    queryKey: [...keys.slots, serviceId, query],
+    queryFn: () => catalogueApi.slots(serviceId, query),
+    ...liveSlots,
+  });
