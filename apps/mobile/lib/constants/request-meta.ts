@@ -17,9 +17,9 @@ export const statusTones: Record<Status, Tone> = {
 };
 
 export const kindMeta: Record<RequestKind, { noun: string; icon: IconName; tone: Tone }> = {
-  booking: { noun: 'booking', icon: 'bell', tone: 'brand' },
-  lift: { noun: 'reservation', icon: 'lift', tone: 'info' },
-  issue: { noun: 'issue', icon: 'wrench', tone: 'attention' },
+  booking: { noun: 'Booking', icon: 'bell', tone: 'brand' },
+  lift: { noun: 'Reservation', icon: 'lift', tone: 'info' },
+  issue: { noun: 'Issue', icon: 'wrench', tone: 'attention' },
 };
 
 export const actionMeta: Record<Action, { label: string; look: 'primary' | 'outline' | 'danger' }> =

@@ -9,7 +9,7 @@ import {
   type PhotoSource,
   type PickedPhoto,
 } from '../device/photo-picker';
-import { discardDraft, readDraft, useDraftStore, writeDraft } from '../stores/draft-store';
+import { discardDraft, readDraft, useDraft, writeDraft } from '../stores/draft-store';
 import { counted } from '../utils/format';
 import { isRefusal, messageOf } from '../utils/refusal';
 
@@ -56,7 +56,7 @@ const unreadable = ({ fileName, mimeType }: PickedPhoto): string => {
 /** The photos of one form: picked, shrunk, kept on the device and uploaded ahead of Submit. */
 export function usePhotoDraft(formName: string, max: number): PhotoDraft {
   const name = `${formName}:photos`;
-  const photos = useDraftStore((drafts) => (drafts[name] as DraftPhoto[] | undefined) ?? none);
+  const photos = useDraft<DraftPhoto[]>(name) ?? none;
   const [preparing, setPreparing] = useState(0);
   const [denied, setDenied] = useState<PhotoSource | null>(null);
   const [problem, setProblem] = useState<string | null>(null);

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { queryClient, refresh } from '../api/query-client';
 import { requestsApi } from '../api/requests';
 import { followRecord } from '../realtime/socket';
-import { readDraft, useDraftStore, writeDraft } from '../stores/draft-store';
+import { readDraft, useDraft, writeDraft } from '../stores/draft-store';
 import { newKey } from '../utils/new-key';
 import { messageOf } from '../utils/refusal';
 import { command } from './command';
@@ -56,7 +56,7 @@ export function useThread(requestId: string): Thread {
   useEffect(() => followRecord(requestId), [requestId]);
 
   const name = `thread:${requestId}:unsent`;
-  const unsent = useDraftStore((drafts) => (drafts[name] as Unsent[] | undefined) ?? none);
+  const unsent = useDraft<Unsent[]>(name) ?? none;
   const [attempts, setAttempts] = useState<Record<string, { failure?: string }>>({});
 
   const current = (): Unsent[] => readDraft<Unsent[]>(name) ?? none;

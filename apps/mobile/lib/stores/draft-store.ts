@@ -13,3 +13,6 @@ export function writeDraft(name: string, value: unknown): void {
 }
 
 export const discardDraft = (name: string): void => writeDraft(name, undefined);
+
+export const useDraft = <Value>(name: string): Value | undefined =>
+  useDraftStore((drafts) => drafts[name] as Value | undefined);
