@@ -1,6 +1,7 @@
-import type { Message, Page } from '@foyer/domain';
-import type { InfiniteData } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import type { Message, Page, RequestSummary } from '@foyer/domain';
+import { focusManager, type InfiniteData } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { queryClient, refresh } from '../api/query-client';
 import { requestsApi } from '../api/requests';
 import { followRecord } from '../realtime/socket';
@@ -9,6 +10,7 @@ import { newKey } from '../utils/new-key';
 import { messageOf } from '../utils/refusal';
 import { command } from './command';
 import { keys } from './query-keys';
+import { useOnline } from './use-online';
 import { usePaged, type Paged } from './use-paged';
 
 interface Unsent {
@@ -45,7 +47,17 @@ export function receiveMessage(message: Message): void {
   else void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
 }
 
-export const markThreadRead = command(requestsApi.markRead, keys.requestLists, keys.inbox);
+const markRead = command(requestsApi.markRead, keys.requestLists, keys.inbox);
+
+/** Marks a request's messages and notifications read, for as long as someone can see it. */
+export function useReadReceipt({ id, unreadCount, version }: RequestSummary): void {
+  const onTop = useIsFocused();
+  const appInView = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const watching = useOnline() && onTop && appInView;
+  useEffect(() => {
+    if (watching) markRead(id).catch(() => undefined);
+  }, [id, unreadCount, version, watching]);
+}
 
 const none: Unsent[] = [];
 
