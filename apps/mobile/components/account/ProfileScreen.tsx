@@ -12,7 +12,7 @@ import { signOut, updateProfile, useAccount } from '@/lib/hooks/use-account';
 import { useOnline } from '@/lib/hooks/use-online';
 import { askToConfirm } from '@/lib/stores/overlay-store';
 import { useThemeStore, type ThemeChoice } from '@/lib/stores/theme-store';
-import { facts, unitName } from '@/lib/utils/format';
+import { facts, placeOf } from '@/lib/utils/format';
 import { DetailsDialog, PasswordDialog } from './ProfileDialogs';
 
 const alertKinds: Option<keyof Preferences>[] = [
@@ -58,7 +58,6 @@ export function ProfileScreen(): ReactNode {
   const online = useOnline();
   const [dialog, setDialog] = useState<'details' | 'password'>();
   const close = (): void => setDialog(undefined);
-  const place = user.unitLabel ? unitName(user.unitLabel) : user.isAdmin ? 'Admin' : 'Concierge';
 
   return (
     <Screen title="Profile" subtitle={user.email}>
@@ -66,7 +65,7 @@ export function ProfileScreen(): ReactNode {
         <Avatar large name={user.name} />
         <View className="flex-1 gap-0.5">
           <Text variant="heading">{user.name}</Text>
-          <IconLine icon="building">{facts(place, building.name)}</IconLine>
+          <IconLine icon="building">{facts(placeOf(user), building.name)}</IconLine>
           <IconLine icon="phone">{user.phone ?? 'No phone number'}</IconLine>
         </View>
         <IconButton icon="edit" label="Edit details" onPress={() => setDialog('details')} />

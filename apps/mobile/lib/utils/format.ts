@@ -1,4 +1,12 @@
-import { DAY, daysBetween, formatDay, HOUR, MINUTE, type LocalTime } from '@foyer/domain';
+import {
+  DAY,
+  daysBetween,
+  formatDay,
+  HOUR,
+  MINUTE,
+  type LocalTime,
+  type User,
+} from '@foyer/domain';
 
 /** "1 service", "3 services" */
 export const counted = (count: number, one: string, many = `${one}s`): string =>
@@ -54,3 +62,10 @@ export const initials = (name: string): string =>
 
 export const unitName = (unitLabel: string): string =>
   /^\p{L}{2,}\s/u.test(unitLabel) ? unitLabel : `Unit ${unitLabel}`;
+
+/** Where someone belongs: their unit, or their job at the desk. */
+export const placeOf = ({ unitLabel, isAdmin }: Pick<User, 'unitLabel' | 'isAdmin'>): string =>
+  unitLabel ? unitName(unitLabel) : isAdmin ? 'Admin' : 'Concierge';
+
+/** "Sun 4 Apr 2027" */
+export const formatDate = (date: string): string => `${formatDay(date)} ${date.slice(0, 4)}`;

@@ -1,10 +1,10 @@
-import { formatDay } from '@foyer/domain';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { showOptions } from '@/lib/stores/overlay-store';
 import type { IconName } from '@/lib/theme/icons';
 import { cx } from '@/lib/utils/cx';
+import { formatDate } from '@/lib/utils/format';
 import { Chips, ChoiceCards, type ChooserProps, type Option } from '../Chips';
 import { Icon } from '../Icon';
 import { DateSheet } from '../overlay/DateSheet';
@@ -102,7 +102,7 @@ export function DateField<Values extends FieldValues, Output>(
       <Opener
         label={labels.label}
         icon="calendar"
-        value={date && `${formatDay(date)} ${date.slice(0, 4)}`}
+        value={date && formatDate(date)}
         invalid={fieldState.invalid}
         onPress={() => setOpen(true)}
       />

@@ -1,0 +1,1 @@
+export { ApartmentsScreen as default } from '@/components/admin/ApartmentsScreen';
