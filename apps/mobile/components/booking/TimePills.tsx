@@ -1,11 +1,9 @@
 import type { Slot } from '@foyer/domain';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { Grid } from '@/components/ui/Card';
+import { View } from 'react-native';
 import { asRadio } from '@/components/ui/Chips';
-import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
-import { cx } from '@/lib/utils/cx';
+import { TimeGrid, TimeTile } from '@/components/ui/TimeGrid';
 import { facts } from '@/lib/utils/format';
 
 const partsOfDay = [
@@ -22,33 +20,19 @@ interface Props {
 }
 
 export function TimePills({ slots, showPlaces, picked, onPick }: Props): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const columns = Math.max(2, Math.min(6, Math.floor((width - 66) / (76 * fontScale))));
-
   function pill(slot: Slot): ReactNode {
     const selected = slot.start === picked;
     // When the clocks go back, an hour's times come round twice.
     const repeated = slots.find(({ time }) => time === slot.time) !== slot;
     const note = facts(repeated && 'again', showPlaces && `${slot.placesLeft} left`);
     return (
-      <Tap
+      <TimeTile
         key={slot.start}
         {...asRadio(selected, () => onPick(slot))}
-        aria-label={note ? `${slot.time}, ${note}` : slot.time}
-        className={cx(
-          'grow items-center justify-center rounded-md border py-1.5',
-          selected ? 'border-brand-fill bg-brand-fill' : 'border-hairline bg-page',
-        )}
-      >
-        <Text variant="strong" tone={selected ? 'on-fill' : 'ink'}>
-          {slot.time}
-        </Text>
-        {note !== '' && (
-          <Text variant="meta" tone={selected ? 'on-fill' : 'muted'}>
-            {note}
-          </Text>
-        )}
-      </Tap>
+        time={slot.time}
+        note={note}
+        selected={selected}
+      />
     );
   }
 
@@ -60,9 +44,7 @@ export function TimePills({ slots, showPlaces, picked, onPick }: Props): ReactNo
           <Text variant="caption" tone="muted">
             {name}
           </Text>
-          <Grid columns={columns} gap={8}>
-            {within.map(pill)}
-          </Grid>
+          <TimeGrid>{within.map(pill)}</TimeGrid>
         </View>
       )
     );

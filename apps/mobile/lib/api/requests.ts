@@ -1,5 +1,8 @@
 import type {
   BookingInput,
+  IssueInput,
+  LiftDay,
+  LiftInput,
   Message,
   Page,
   RequestDetail,
@@ -18,6 +21,11 @@ export const requestsApi = {
   detail: (id: string) => http.get<RequestDetail>(`/requests/${id}`),
   book: (input: BookingInput, key: string) =>
     http.post<RequestDetail>('/bookings', input, once(key)),
+  liftDay: (date: string) => http.get<LiftDay>('/lift-slots', { date }),
+  reserveLift: (input: LiftInput, key: string) =>
+    http.post<RequestDetail>('/lift-reservations', input, once(key)),
+  reportIssue: (input: IssueInput, key: string) =>
+    http.post<RequestDetail>('/issues', input, once(key)),
   changeStatus: (id: string, input: StatusInput) =>
     http.post<RequestDetail>(`/requests/${id}/status`, input),
   changeTime: (id: string, move: TimeMove, input: RescheduleInput) =>

@@ -38,6 +38,8 @@ const showingLatest = (id: string, move: Promise<RequestDetail>): Promise<Reques
   });
 
 export const book = requestCommand(requestsApi.book);
+export const reserveLift = requestCommand(requestsApi.reserveLift);
+export const reportIssue = requestCommand(requestsApi.reportIssue);
 
 export const changeStatus = requestCommand(
   ({ id, status, version }: RequestSummary, to: Status, reason?: string) =>
