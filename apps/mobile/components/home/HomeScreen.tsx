@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { AnnouncementCarousel } from '@/components/announcements/AnnouncementCarousel';
 import { BookAgain } from '@/components/catalogue/BookAgain';
 import { RequestCard } from '@/components/requests/RequestCard';
 import { Button } from '@/components/ui/Button';
@@ -32,6 +33,8 @@ export function HomeScreen(): ReactNode {
       subtitle={facts(user.unitLabel && unitName(user.unitLabel), building.name)}
       query={upcoming}
     >
+      <AnnouncementCarousel />
+
       <View className="flex-row gap-2.5">
         {quickActions.map(({ label, path, icon, tone }) => (
           <Card

@@ -9,6 +9,7 @@ export default function ResidentTabs(): ReactNode {
       tabs={[
         { route: 'index', label: 'Home', icon: 'home' },
         { route: 'services', label: 'Services', icon: 'bell' },
+        { route: 'community', label: 'Community', icon: 'people' },
         { route: 'requests', label: 'Requests', icon: 'list' },
         { route: 'inbox', label: 'Inbox', icon: 'inbox', badge: unread },
       ]}

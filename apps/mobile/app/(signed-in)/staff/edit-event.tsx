@@ -1,0 +1,1 @@
+export { EventEditor as default } from '@/components/community/EventEditor';

@@ -1,0 +1,1 @@
+export { AnnouncementEditor as default } from '@/components/announcements/AnnouncementEditor';

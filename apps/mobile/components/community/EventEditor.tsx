@@ -1,0 +1,125 @@
+import { EventInput, limits, WallTimeInput, type CommunityEvent } from '@foyer/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Section } from '@/components/ui/Card';
+import { DateField, SwitchField } from '@/components/ui/form/ChoiceFields';
+import { Submit } from '@/components/ui/form/Submit';
+import { NumberField, TextField, TimeField } from '@/components/ui/form/TextFields';
+import { goBack } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import { Awaiting } from '@/components/ui/States';
+import { useToday } from '@/lib/hooks/use-clock';
+import { saveEvent, useEvent } from '@/lib/hooks/use-community';
+import { submitting, useDraftForm } from '@/lib/hooks/use-form';
+
+const WallTimeEvent = EventInput.extend({ start: WallTimeInput, end: WallTimeInput });
+
+const moments = [
+  { name: 'start', label: 'Start' },
+  { name: 'end', label: 'End' },
+] as const;
+
+function EventForm({ event }: { event?: CommunityEvent }): ReactNode {
+  const today = useToday();
+  const blank = {
+    title: '',
+    description: '',
+    venue: '',
+    capacity: 20,
+    exclusive: false,
+    start: { date: today, time: '' },
+    end: { date: today, time: '' },
+  };
+  const [form, draft] = useDraftForm(
+    `event:${event?.id ?? 'new'}`,
+    WallTimeEvent,
+    event ? { ...event, start: event.startLocal, end: event.endLocal } : blank,
+  );
+  const submit = submitting(form, async (input) => {
+    await saveEvent(event?.id, input);
+    draft.discard();
+    goBack();
+  });
+
+  // Most events end on the day that they start, so the end date follows until it is set apart.
+  useEffect(() => {
+    let previous = form.getValues('start.date');
+    return form.subscribe({
+      name: 'start.date',
+      formState: { values: true },
+      callback({ values: { start, end } }) {
+        const follows = start.date !== previous && end.date === previous;
+        previous = start.date;
+        if (follows) form.setValue('end.date', start.date);
+      },
+    });
+  }, [form]);
+
+  return (
+    <Screen
+      title={event ? 'Edit event' : 'New event'}
+      footer={<Submit form={form} label={event ? 'Save' : 'Publish Event'} onPress={submit} />}
+    >
+      <Section title="Details" icon="confetti">
+        <TextField form={form} name="title" label="Title" />
+        <TextField form={form} name="venue" label="Venue" />
+        <TextField
+          form={form}
+          name="description"
+          label="Description"
+          optional
+          multiline
+          limit={limits.descriptionLength}
+        />
+      </Section>
+      <Section title="When" icon="calendar">
+        {moments.map(({ name, label }) => (
+          <View key={name} className="flex-row gap-2.5">
+            <View className="flex-[2]">
+              <DateField
+                form={form}
+                name={`${name}.date`}
+                label={`${label} date`}
+                earliest={today}
+              />
+            </View>
+            <View className="flex-1">
+              <TimeField form={form} name={`${name}.time`} label={`${label} time`} />
+            </View>
+          </View>
+        ))}
+      </Section>
+      <Section title="Places" icon="people">
+        <NumberField
+          form={form}
+          name="capacity"
+          label="Capacity"
+          unit="people"
+          hint="Anyone after that joins the waitlist"
+        />
+        <SwitchField
+          form={form}
+          name="exclusive"
+          label="Exclusive"
+          hint="A label only. Any resident can join"
+        />
+      </Section>
+    </Screen>
+  );
+}
+
+function SavedEvent({ id }: { id: string }): ReactNode {
+  const query = useEvent(id);
+  if (query.data) return <EventForm event={query.data} />;
+  return (
+    <Screen query={query}>
+      <Awaiting query={query} />
+    </Screen>
+  );
+}
+
+export function EventEditor(): ReactNode {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  return id ? <SavedEvent id={id} /> : <EventForm />;
+}
