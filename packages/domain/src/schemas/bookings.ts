@@ -16,15 +16,23 @@ export const BookingInput = z.object({
 });
 export type BookingInput = z.input<typeof BookingInput>;
 
-/** `BookingInput`, with what this one service demands. */
-export const bookingInputFor = (service: { noteRequired: boolean; asksAccess: boolean }) =>
+const demanding = (noteRequired: boolean, asksAccess: boolean) =>
   BookingInput.extend({
     note: BookingInput.shape.note.refine(
-      (note) => !service.noteRequired || note !== '',
+      (note) => !noteRequired || note !== '',
       'Tell the concierge what you need',
     ),
-    access: service.asksAccess ? Access : Access.optional(),
+    access: asksAccess ? Access : Access.optional(),
   });
+
+// Building a schema costs far more than using one.
+const variants = [false, true].map((note) =>
+  [false, true].map((access) => demanding(note, access)),
+);
+
+/** `BookingInput`, with what this one service demands. */
+export const bookingInputFor = (service: { noteRequired: boolean; asksAccess: boolean }) =>
+  variants[Number(service.noteRequired)]![Number(service.asksAccess)]!;
 
 export const Version = wholeNumber(0, 2_000_000_000).optional();
 

@@ -1,0 +1,48 @@
+#!/usr/bin/env node
+import { fileURLToPath } from 'node:url';
+import { Command } from 'commander';
+import { version } from '../package.json';
+import { buildingAdd, resetCode } from './commands/operate';
+import { serve } from './commands/serve';
+import { readConfig, type Config } from './platform/config';
+import { OperatorError, Refusal } from './platform/errors';
+
+const webRoot = fileURLToPath(new URL('web', import.meta.url));
+const config = (): Config => readConfig(process.env);
+
+const program = new Command('concierge')
+  .description('Runs Foyer, the concierge app for an apartment building.')
+  .version(version)
+  .addHelpText(
+    'after',
+    '\nSettings: PORT, HOST, DATA_DIR, DATABASE_URL, TRUST_PROXY, RATE_LIMIT_PER_MIN',
+  );
+
+program
+  .command('serve')
+  .description('serve the API and the web app')
+  .action(() => serve(config(), webRoot));
+
+program
+  .command('building')
+  .description('manage buildings')
+  .command('add')
+  .description("add a building, and print its admin's invite code")
+  .requiredOption('--name <name>', "the building's name")
+  .requiredOption('--timezone <zone>', 'a time zone like Australia/Sydney')
+  .requiredOption('--admin-email <email>', "the first admin's e-mail address")
+  .action((options) => buildingAdd(config(), options));
+
+program
+  .command('reset-code')
+  .description('print a one-time reset code, or a fresh code for an unredeemed invite')
+  .argument('<email>')
+  .action((email) => resetCode(config(), email));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof OperatorError || error instanceof Refusal)) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
+}

@@ -1,0 +1,3 @@
+export { createBuilding, presentBuilding } from './building';
+export { anyBuildingExists, selectBuilding } from './queries';
+export { buildingRoutes } from './routes';

@@ -1,0 +1,2 @@
+export { eventRoutes, groupRoutes } from './routes';
+export { freeEventPlaces } from './signups';

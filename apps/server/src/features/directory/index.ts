@@ -1,0 +1,1 @@
+export { apartmentRoutes, inviteRoutes, peopleRoutes } from './routes';

@@ -1,0 +1,8 @@
+export {
+  attachToRequest,
+  discardPhoto,
+  photosOfRequest,
+  publishPhoto,
+  sweepPhotos,
+} from './photos';
+export { photoRoutes } from './routes';
