@@ -8,7 +8,7 @@ import { TextField } from '@/components/ui/form/TextFields';
 import { goBack } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { publishAnnouncement } from '@/lib/hooks/use-announcements';
-import { submitting, useDraftForm } from '@/lib/hooks/use-form';
+import { submittingDraft, useDraftForm } from '@/lib/hooks/use-form';
 import { usePhotoDraft } from '@/lib/hooks/use-photo-draft';
 import { showSuccess } from '@/lib/stores/overlay-store';
 
@@ -19,12 +19,15 @@ export function AnnouncementEditor(): ReactNode {
     pinned: false,
   });
   const image = usePhotoDraft('announcement', 1);
-  const submit = submitting(form, async (input) => {
-    await image.submit(([photoId]) => publishAnnouncement({ ...input, photoId }));
-    draft.discard();
-    showSuccess('Announcement published');
-    goBack();
-  });
+  const submit = submittingDraft(
+    form,
+    draft,
+    (input, key) => image.submit(([photoId]) => publishAnnouncement({ ...input, photoId }, key)),
+    () => {
+      showSuccess('Announcement published');
+      goBack();
+    },
+  );
 
   return (
     <Screen

@@ -1,9 +1,11 @@
 import { EventInput, limits, WallTimeInput, type CommunityEvent } from '@foyer/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 import { Section } from '@/components/ui/Card';
 import { DateField, SwitchField } from '@/components/ui/form/ChoiceFields';
+import { FieldError } from '@/components/ui/form/Field';
 import { Submit } from '@/components/ui/form/Submit';
 import { NumberField, TextField, TimeField } from '@/components/ui/form/TextFields';
 import { goBack } from '@/components/ui/Header';
@@ -11,7 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Awaiting } from '@/components/ui/States';
 import { useToday } from '@/lib/hooks/use-clock';
 import { saveEvent, useEvent } from '@/lib/hooks/use-community';
-import { submitting, useDraftForm } from '@/lib/hooks/use-form';
+import { submittingDraft, useDraftForm } from '@/lib/hooks/use-form';
 
 const WallTimeEvent = EventInput.extend({ start: WallTimeInput, end: WallTimeInput });
 
@@ -36,11 +38,13 @@ function EventForm({ event }: { event?: CommunityEvent }): ReactNode {
     WallTimeEvent,
     event ? { ...event, start: event.startLocal, end: event.endLocal } : blank,
   );
-  const submit = submitting(form, async (input) => {
-    await saveEvent(event?.id, input);
-    draft.discard();
-    goBack();
-  });
+  const submit = submittingDraft(
+    form,
+    draft,
+    (input, key) => saveEvent(event?.id, input, key),
+    goBack,
+  );
+  const { errors } = useFormState({ control: form.control });
 
   // Most events end on the day that they start, so the end date follows until it is set apart.
   useEffect(() => {
@@ -75,18 +79,21 @@ function EventForm({ event }: { event?: CommunityEvent }): ReactNode {
       </Section>
       <Section title="When" icon="calendar">
         {moments.map(({ name, label }) => (
-          <View key={name} className="flex-row gap-2.5">
-            <View className="flex-[2]">
-              <DateField
-                form={form}
-                name={`${name}.date`}
-                label={`${label} date`}
-                earliest={today}
-              />
+          <View key={name} className="gap-1.5">
+            <View className="flex-row gap-2.5">
+              <View className="flex-[2]">
+                <DateField
+                  form={form}
+                  name={`${name}.date`}
+                  label={`${label} date`}
+                  earliest={today}
+                />
+              </View>
+              <View className="flex-1">
+                <TimeField form={form} name={`${name}.time`} label={`${label} time`} />
+              </View>
             </View>
-            <View className="flex-1">
-              <TimeField form={form} name={`${name}.time`} label={`${label} time`} />
-            </View>
+            <FieldError message={errors[name]?.message} />
           </View>
         ))}
       </Section>

@@ -8,7 +8,7 @@ import { goBack } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { Awaiting } from '@/components/ui/States';
 import { saveGroup, useGroup, useMembers } from '@/lib/hooks/use-community';
-import { submitting, useDraftForm } from '@/lib/hooks/use-form';
+import { submittingDraft, useDraftForm } from '@/lib/hooks/use-form';
 import { Roster } from './Roster';
 
 const Members = ({ id }: { id: string }): ReactNode => (
@@ -20,11 +20,12 @@ function GroupForm({ group }: { group?: Group }): ReactNode {
     name: group?.name ?? '',
     description: group?.description ?? '',
   });
-  const submit = submitting(form, async (input) => {
-    await saveGroup(group?.id, input);
-    draft.discard();
-    goBack();
-  });
+  const submit = submittingDraft(
+    form,
+    draft,
+    (input, key) => saveGroup(group?.id, input, key),
+    goBack,
+  );
 
   return (
     <Screen

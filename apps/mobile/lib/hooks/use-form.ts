@@ -86,3 +86,22 @@ export const submitting = <Input extends FieldValues, Output>(
       if (fields.length === 0) form.setError('root', { message: messageOf(error) });
     }
   }, haptics.fail);
+
+/** `submitting` for a draft that is saved with its key, so that a retry can't publish it twice. */
+export const submittingDraft = <Input extends FieldValues, Output>(
+  form: Form<Input, Output>,
+  draft: Draft,
+  save: (values: Output, key: string) => Promise<unknown>,
+  onSaved: () => void,
+): (() => Promise<void>) =>
+  submitting(form, async (values) => {
+    await save(values, draft.key()).catch((error) => {
+      if (!isRefusal(error, 'key_reused')) throw error;
+      draft.renewKey();
+      throw new Error(
+        'Your first try did go through, without your later edits. Sending again makes a second one',
+      );
+    });
+    draft.discard();
+    onSaved();
+  });
