@@ -1,0 +1,4 @@
+export { expect } from '@playwright/test';
+export * from '../../apps/server/src/testing';
+export * from './fixtures';
+export * from './page';
