@@ -2,7 +2,7 @@ import swagger from '@fastify/swagger';
 import { ErrorBody } from '@foyer/domain';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import { version } from '../../../package.json';
+import manifest from '../../../package.json' with { type: 'json' };
 import { accessOf, anyone } from './guard';
 
 export async function publishOpenApi(api: FastifyInstance): Promise<void> {
@@ -11,7 +11,7 @@ export async function publishOpenApi(api: FastifyInstance): Promise<void> {
       openapi: '3.1.0',
       info: {
         title: 'Foyer',
-        version,
+        version: manifest.version,
         description:
           '`x-access` says who may call a route: public, member, resident, staff or admin.',
       },
