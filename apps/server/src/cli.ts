@@ -2,6 +2,7 @@
 import { fileURLToPath } from 'node:url';
 import { Command } from 'commander';
 import { version } from '../package.json';
+import { demo } from './commands/demo';
 import { buildingAdd, resetCode } from './commands/operate';
 import { serve } from './commands/serve';
 import { readConfig, type Config } from './platform/config';
@@ -22,6 +23,11 @@ program
   .command('serve')
   .description('serve the API and the web app')
   .action(() => serve(config(), webRoot));
+
+program
+  .command('demo')
+  .description('serve a sample building, from a data folder of its own')
+  .action(() => demo(config(), webRoot));
 
 program
   .command('building')

@@ -14,12 +14,14 @@ interface StarterCategory {
   services: (Omit<ServiceInput, 'categoryId'> & { sharesTeam?: true })[];
 }
 
-const on = (days: readonly Weekday[], ...windows: OpeningWindow[]): Schedule['weeklyHours'] =>
-  Object.fromEntries(days.map((day) => [day, windows]));
+export const hoursOnEach = (
+  days: readonly Weekday[],
+  ...windows: OpeningWindow[]
+): Schedule['weeklyHours'] => Object.fromEntries(days.map((day) => [day, windows]));
 const workdays = weekdays.slice(0, 5);
 
 const cleaning = {
-  weeklyHours: { ...on(workdays, ['08:00', '17:00']), sat: [['09:00', '13:00']] },
+  weeklyHours: { ...hoursOnEach(workdays, ['08:00', '17:00']), sat: [['09:00', '13:00']] },
   bufferMin: 30,
 } satisfies ServiceInput['schedule'];
 
@@ -67,7 +69,10 @@ export const starterCatalogue: StarterCategory[] = [
         durationMin: 60,
         notePrompt: 'Bay number and plate',
         asksAccess: false,
-        schedule: { weeklyHours: on([...workdays, 'sat'], ['07:00', '15:00']), stepMin: 60 },
+        schedule: {
+          weeklyHours: hoursOnEach([...workdays, 'sat'], ['07:00', '15:00']),
+          stepMin: 60,
+        },
       },
       {
         name: 'Bike tune-up',
@@ -78,7 +83,10 @@ export const starterCatalogue: StarterCategory[] = [
         durationMin: 60,
         notePrompt: 'Which bike is yours, and what is it doing?',
         asksAccess: false,
-        schedule: { weeklyHours: on(['tue', 'thu', 'sat'], ['08:00', '14:00']), stepMin: 60 },
+        schedule: {
+          weeklyHours: hoursOnEach(['tue', 'thu', 'sat'], ['08:00', '14:00']),
+          stepMin: 60,
+        },
       },
     ],
   },
@@ -95,7 +103,7 @@ export const starterCatalogue: StarterCategory[] = [
         durationMin: 30,
         notePrompt: "Your dog's name, and anything we should know",
         schedule: {
-          weeklyHours: on(weekdays, ['07:00', '10:00'], ['15:00', '19:00']),
+          weeklyHours: hoursOnEach(weekdays, ['07:00', '10:00'], ['15:00', '19:00']),
           capacity: 2,
         },
       },
@@ -107,7 +115,7 @@ export const starterCatalogue: StarterCategory[] = [
         priceNote: '$20 a visit',
         durationMin: 30,
         notePrompt: 'What do they eat, and where is it kept?',
-        schedule: { weeklyHours: on(weekdays, ['08:00', '11:00'], ['17:00', '20:00']) },
+        schedule: { weeklyHours: hoursOnEach(weekdays, ['08:00', '11:00'], ['17:00', '20:00']) },
       },
     ],
   },
@@ -125,7 +133,7 @@ export const starterCatalogue: StarterCategory[] = [
         notePrompt: 'Any sore spots or injuries?',
         asksAccess: false,
         schedule: {
-          weeklyHours: on(['wed', 'thu', 'fri', 'sun'], ['12:00', '20:00']),
+          weeklyHours: hoursOnEach(['wed', 'thu', 'fri', 'sun'], ['12:00', '20:00']),
           bufferMin: 30,
           noticeMin: 240,
         },
@@ -140,7 +148,7 @@ export const starterCatalogue: StarterCategory[] = [
         notePrompt: 'What would you like to work on?',
         asksAccess: false,
         schedule: {
-          weeklyHours: on(workdays, ['06:00', '09:00'], ['17:00', '20:00']),
+          weeklyHours: hoursOnEach(workdays, ['06:00', '09:00'], ['17:00', '20:00']),
           stepMin: 60,
         },
       },
@@ -159,7 +167,7 @@ export const starterCatalogue: StarterCategory[] = [
         durationMin: 240,
         notePrompt: 'How many guests, and any allergies?',
         schedule: {
-          weeklyHours: on(['thu', 'fri', 'sat', 'sun'], ['16:00', '23:00']),
+          weeklyHours: hoursOnEach(['thu', 'fri', 'sat', 'sun'], ['16:00', '23:00']),
           stepMin: 60,
           noticeMin: 2880,
         },
@@ -172,7 +180,10 @@ export const starterCatalogue: StarterCategory[] = [
         priceNote: 'From $80',
         durationMin: 90,
         notePrompt: 'The occasion, and how many are coming',
-        schedule: { weeklyHours: on(['fri', 'sat', 'sun'], ['10:00', '19:00']), noticeMin: 1440 },
+        schedule: {
+          weeklyHours: hoursOnEach(['fri', 'sat', 'sun'], ['10:00', '19:00']),
+          noticeMin: 1440,
+        },
       },
     ],
   },
@@ -189,7 +200,7 @@ export const starterCatalogue: StarterCategory[] = [
         durationMin: 30,
         notePrompt: 'What do you need a hand with?',
         noteRequired: true,
-        schedule: { weeklyHours: on(weekdays, ['08:00', '20:00']), noticeMin: 60 },
+        schedule: { weeklyHours: hoursOnEach(weekdays, ['08:00', '20:00']), noticeMin: 60 },
       },
     ],
   },
