@@ -10,17 +10,17 @@ import { Text } from '@/components/ui/Text';
 import { kindMeta, statusTones } from '@/lib/constants/request-meta';
 import { useAccount } from '@/lib/hooks/use-account';
 import { useToday } from '@/lib/hooks/use-clock';
+import type { Tone } from '@/lib/theme/tokens';
 import { counted, facts, formatSpan, relativeTime, unitName } from '@/lib/utils/format';
 
-export function StatusPill({ request }: { request: RequestSummary }): ReactNode {
-  const { status, offered } = request;
-  return (
-    <Pill
-      label={offered ? 'Time offered' : statusLabels[status]}
-      tone={offered ? 'info' : statusTones[status]}
-    />
-  );
-}
+export const statusLook = ({ status, offered }: RequestSummary): { label: string; tone: Tone } =>
+  offered
+    ? { label: 'Time offered', tone: 'info' }
+    : { label: statusLabels[status], tone: statusTones[status] };
+
+export const StatusPill = ({ request }: { request: RequestSummary }): ReactNode => (
+  <Pill {...statusLook(request)} />
+);
 
 /** When a request takes place or, for an issue, when it was reported. */
 export const whenOf = (

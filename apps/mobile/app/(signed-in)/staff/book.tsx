@@ -1,0 +1,1 @@
+export { BookForResidentScreen as default } from '@/components/queue/BookForResidentScreen';
