@@ -1,6 +1,6 @@
 import { EventInput, limits, WallTimeInput, type CommunityEvent } from '@foyer/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 import { Section } from '@/components/ui/Card';
@@ -13,6 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Awaiting } from '@/components/ui/States';
 import { useToday } from '@/lib/hooks/use-clock';
 import { saveEvent, useEvent } from '@/lib/hooks/use-community';
+import { useFollowingDate } from '@/lib/hooks/use-following-date';
 import { submittingDraft, useDraftForm } from '@/lib/hooks/use-form';
 
 const WallTimeEvent = EventInput.extend({ start: WallTimeInput, end: WallTimeInput });
@@ -45,20 +46,7 @@ function EventForm({ event }: { event?: CommunityEvent }): ReactNode {
     goBack,
   );
   const { errors } = useFormState({ control: form.control });
-
-  // Most events end on the day that they start, so the end date follows until it is set apart.
-  useEffect(() => {
-    let previous = form.getValues('start.date');
-    return form.subscribe({
-      name: 'start.date',
-      formState: { values: true },
-      callback({ values: { start, end } }) {
-        const follows = start.date !== previous && end.date === previous;
-        previous = start.date;
-        if (follows) form.setValue('end.date', start.date);
-      },
-    });
-  }, [form]);
+  useFollowingDate(form, 'start.date', 'end.date');
 
   return (
     <Screen
