@@ -48,6 +48,12 @@ export async function freshPostgres(): Promise<string | undefined> {
   return Object.assign(new URL(superuserUrl), { pathname: name }).href;
 }
 
+export const dropPostgres = (databaseUrl: string): Promise<void> =>
+  asSuperuser(
+    process.env.TEST_POSTGRES_URL!,
+    `drop database ${new URL(databaseUrl).pathname.slice(1)} with (force)`,
+  );
+
 function settableClock(start?: Instant): TestServer['clock'] {
   let fixed = start === undefined ? undefined : new Date(start).getTime();
   const now = (): number => fixed ?? Date.now();
@@ -108,6 +114,7 @@ export async function startTestServer({
     async close() {
       await stop(app);
       await database.db.destroy();
+      if (databaseUrl && !options.databaseUrl) await dropPostgres(databaseUrl);
     },
   };
 }

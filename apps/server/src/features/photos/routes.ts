@@ -1,6 +1,7 @@
+import { buffer } from 'node:stream/consumers';
 import multipart from '@fastify/multipart';
 import { Created, limits } from '@foyer/domain';
-import type { FastifyError, FastifyRequest } from 'fastify';
+import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { invalid, Refusal } from '../../platform/errors';
 import { IdParams, type Routes } from '../../platform/http';
@@ -9,17 +10,19 @@ import { readPhoto, storePhoto } from './photos';
 const PhotoQuery = z.object({ size: z.enum(['full', 'thumb']).default('full') });
 
 async function receiveFile(request: FastifyRequest): Promise<Buffer> {
-  try {
-    const part = await request.file();
-    if (part?.fieldname === 'file') return await part.toBuffer();
-  } catch (error) {
-    if ((error as FastifyError).code === 'FST_REQ_FILE_TOO_LARGE') {
-      throw new Refusal('too_large', {
-        message: `Photos can be at most ${limits.photoBytes / 2 ** 20} MB`,
-      });
-    }
+  const noFile = (): never => {
+    throw invalid('file', 'Send one photo as the multipart field "file"');
+  };
+  const part = await request.file().catch(noFile);
+  if (part?.fieldname !== 'file') return noFile();
+
+  const upload = await buffer(part.file).catch(noFile);
+  if (part.file.truncated) {
+    throw new Refusal('too_large', {
+      message: `Photos can be at most ${limits.photoBytes / 2 ** 20} MB`,
+    });
   }
-  throw invalid('file', 'Send one photo as the multipart field "file"');
+  return upload;
 }
 
 export const photoRoutes: Routes = (api, context) => {
