@@ -39,6 +39,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   await createIndex(db, 'requests', ['buildingId', 'reference'], { unique: true });
   await createIndex(db, 'requests', ['buildingId', 'closesAt', 'id']);
   await createIndex(db, 'requests', ['buildingId', 'createdAt', 'id']);
+  await createIndex(db, 'requests', ['buildingId', 'kind', 'closesAt', 'id']);
+  await createIndex(db, 'requests', ['buildingId', 'kind', 'createdAt', 'id']);
   await createIndex(db, 'requests', ['buildingId', 'start']);
   await createIndex(db, 'requests', ['buildingId', 'unreadByStaff'], {
     where: '"unreadByStaff" > 0',
