@@ -9,6 +9,8 @@ export default {
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's reset paints placeholders in this one.
+      gray: { 400: 'var(--muted)' },
       ...Object.fromEntries(Object.keys(palettes.light).map((name) => [name, `var(--${name})`])),
     },
     fontFamily: fonts,

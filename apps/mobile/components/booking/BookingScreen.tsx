@@ -7,6 +7,7 @@ import {
 } from '@foyer/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { categoryIconOf } from '@/components/catalogue/search';
 import { PhotoWells } from '@/components/photos/PhotoWells';
 import { SentAlready } from '@/components/requests/SentAlready';
@@ -64,10 +65,10 @@ function BookingForm({ query, catalogue, service, userId, userName }: Props): Re
       form.clearErrors('root');
     },
   });
-  const { submit, earlierId } = useCreate(form, draft, async ({ note, access }, key) => {
-    const input = { serviceId: service.id, start: choice.picked!.start, note, userId };
+  const { submit, earlierId } = useCreate(form, draft, async (values, key) => {
+    const input = { serviceId: service.id, start: choice.picked!.start, note: values.note, userId };
     const booking = await photos.submit((ids) =>
-      book({ ...input, access: service.asksAccess ? access : undefined, photos: ids }, key),
+      book({ ...input, access: service.asksAccess ? values.access : undefined, photos: ids }, key),
     );
     discardDraft(slotName);
     return booking;
@@ -77,6 +78,8 @@ function BookingForm({ query, catalogue, service, userId, userName }: Props): Re
     const { label, forStaff, ...look } = accessMeta[value];
     return { value, label: userId ? forStaff : label, ...look };
   });
+  const access = useWatch({ control: form.control, name: 'access' });
+  const chosenAccess = accessOptions.find(({ value }) => value === access);
 
   return (
     <Screen
@@ -88,6 +91,7 @@ function BookingForm({ query, catalogue, service, userId, userName }: Props): Re
             form={form}
             choice={choice}
             visit={service}
+            alongWith={service.asksAccess ? chosenAccess?.label : undefined}
             label={userId ? 'Book and Confirm' : 'Request Booking'}
             onSubmit={submit}
           />

@@ -41,6 +41,8 @@ interface Props<Input extends FieldValues, Output> {
   form: Form<Input, Output>;
   choice: SlotChoice;
   visit: Visit;
+  /** Another choice to recap, which may be out of view. */
+  alongWith?: string;
   label: string;
   onSubmit: () => Promise<void>;
 }
@@ -49,7 +51,7 @@ interface Props<Input extends FieldValues, Output> {
 export function SlotFooter<Input extends FieldValues, Output>(
   props: Props<Input, Output>,
 ): ReactNode {
-  const { form, choice, visit, label, onSubmit } = props;
+  const { form, choice, visit, alongWith, label, onSubmit } = props;
   const { picked, alternatives } = choice;
   const { errors, isSubmitting } = useFormState({ control: form.control });
   const isResident = useAccount().user.role === 'resident';
@@ -96,6 +98,7 @@ export function SlotFooter<Input extends FieldValues, Output>(
               ? facts(
                   `${relativeTime(picked, today)} for ${formatDuration(visit.durationMin)}`,
                   zoneNote,
+                  alongWith,
                 )
               : 'Pick a time to continue'}
           </Text>

@@ -7,9 +7,13 @@ import { IconChip } from '@/components/ui/Icon';
 import { Pill, UnreadDot } from '@/components/ui/Pill';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
+import { categoryLook } from '@/lib/constants/category-meta';
 import { kindMeta, statusTones } from '@/lib/constants/request-meta';
 import { useAccount } from '@/lib/hooks/use-account';
+import { useCategoryIcon } from '@/lib/hooks/use-catalogue';
 import { useToday } from '@/lib/hooks/use-clock';
+import type { IconName } from '@/lib/theme/icons';
+import type { Tone } from '@/lib/theme/tokens';
 import type { Tone } from '@/lib/theme/tokens';
 import { counted, facts, formatSpan, relativeTime, unitName } from '@/lib/utils/format';
 
@@ -21,6 +25,15 @@ export const statusLook = ({ status, offered }: RequestSummary): { label: string
 export const StatusPill = ({ request }: { request: RequestSummary }): ReactNode => (
   <Pill {...statusLook(request)} />
 );
+
+/** A booking looks like its category, and any other request like its kind. */
+export function useRequestLook({ recordType, serviceId }: RequestSummary): {
+  icon: IconName;
+  tone: Tone;
+} {
+  const categoryIcon = useCategoryIcon(serviceId);
+  return categoryIcon ? categoryLook(categoryIcon) : kindMeta[recordType];
+}
 
 /** When a request takes place or, for an issue, when it was reported. */
 export const whenOf = (
@@ -41,7 +54,7 @@ export function RequestCard({ request, needsAttention, children }: Props): React
   const forStaff = useAccount().user.role === 'staff';
   const today = useToday();
   const { id, title, reference, unreadCount, overdue, priority, open } = request;
-  const { icon, tone } = kindMeta[request.recordType];
+  const { icon, tone } = useRequestLook(request);
   const awaitsResident = request.offered || request.status === 'awaiting_resident';
 
   return (

@@ -8,12 +8,11 @@ import { Entrance } from '@/components/ui/Entrance';
 import { Icon, IconChip } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Heading, Text } from '@/components/ui/Text';
-import { kindMeta } from '@/lib/constants/request-meta';
 import { useAccount } from '@/lib/hooks/use-account';
 import { useNow, useToday, useZoneNote } from '@/lib/hooks/use-clock';
 import { facts, unitName } from '@/lib/utils/format';
 import { nextStep } from './next-step';
-import { StatusPill, whenOf } from './RequestCard';
+import { StatusPill, useRequestLook, whenOf } from './RequestCard';
 
 /** Stands above a request that was made a moment ago. */
 export function Confirmation({ request }: { request: RequestDetail }): ReactNode {
@@ -44,7 +43,7 @@ export function RequestHero({
   const today = useToday();
   const zoneNote = useZoneNote();
   const step = nextStep(request, role, useNow());
-  const { icon, tone } = kindMeta[request.recordType];
+  const { icon, tone } = useRequestLook(request);
   const latest = request.timeline.at(-1);
 
   return (

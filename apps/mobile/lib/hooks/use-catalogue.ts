@@ -7,6 +7,16 @@ import { keys } from './query-keys';
 export const useCatalogue = (): UseQueryResult<Catalogue> =>
   useQuery({ queryKey: keys.catalogue, queryFn: catalogueApi.whole });
 
+/** The icon of a service's category, if the catalogue is at hand. It never causes a fetch. */
+export function useCategoryIcon(serviceId: string | null): string | undefined {
+  const select = ({ services, categories }: Catalogue): string | undefined => {
+    const categoryId = services.find(({ id }) => id === serviceId)?.categoryId;
+    return categories.find(({ id }) => id === categoryId)?.icon;
+  };
+  return useQuery({ queryKey: keys.catalogue, queryFn: catalogueApi.whole, enabled: false, select })
+    .data;
+}
+
 /** Spread into a query of free times: others are booking them while the screen is open. */
 export const liveSlots = { ...shortLived, staleTime: 0, refetchInterval: 10_000 };
 

@@ -49,7 +49,7 @@ export function Input({
           onBlur?.(event);
         }}
         // Safari zooms the page into any field whose text is under 16.
-        className="min-h-11 min-w-0 flex-1 px-3.5 py-2.5 font-regular text-[16px] text-ink web:outline-none web:placeholder:text-muted"
+        className="min-h-11 min-w-0 flex-1 px-3.5 py-2.5 font-regular text-[16px] text-ink web:outline-none"
         {...props}
       />
       {after}
