@@ -105,14 +105,15 @@ export function ListScreen<Item extends { id: string }>(props: ListScreenProps<I
   return (
     <Frame query={query} actions={header.actions}>
       <FlatList
-        {...useScrollProps(query, 10)}
+        // The list doesn't measure a gap, and would draw the wrong rows far down. So each is padded.
+        {...useScrollProps(query, 0)}
         data={query.data}
-        renderItem={({ item }) => renderItem(item)}
+        renderItem={({ item }) => <View className="pb-2.5">{renderItem(item)}</View>}
         initialNumToRender={7}
         windowSize={7}
         onEndReached={loadMore}
         ListHeaderComponent={
-          <View className="gap-3">
+          <View className="gap-3 pb-2.5">
             <Header {...header} />
             {children}
           </View>
