@@ -2,6 +2,7 @@
 import { fileURLToPath } from 'node:url';
 import { Command } from 'commander';
 import { version } from '../package.json';
+import { backUpTo, restoreFrom } from './commands/backup';
 import { demo } from './commands/demo';
 import { buildingAdd, resetCode } from './commands/operate';
 import { serve } from './commands/serve';
@@ -44,6 +45,18 @@ program
   .description('print a one-time reset code, or a fresh code for an unredeemed invite')
   .argument('<email>')
   .action((email) => resetCode(config(), email));
+
+program
+  .command('backup')
+  .description('write everything, photos included, to one new file; safe while serving')
+  .argument('<file>')
+  .action((file) => backUpTo(config(), file));
+
+program
+  .command('restore')
+  .description('fill an empty database, of either kind, from a backup')
+  .argument('<file>')
+  .action((file) => restoreFrom(config(), file));
 
 try {
   await program.parseAsync();

@@ -10,6 +10,7 @@ import {
   type Dialect,
   type Kysely,
   type SqliteDatabase,
+  type SqliteStatement,
 } from 'kysely';
 import pg from 'pg';
 
@@ -29,8 +30,32 @@ class AtomicMigrationsAdapter extends SqliteAdapter {
   }
 }
 
+/** Builds rows from arrays here, which is quicker than the driver building them in native code. */
+function withQuickRows(statement: Sqlite.Statement): SqliteStatement {
+  if (!statement.reader) return statement;
+  const names = statement
+    .raw()
+    .columns()
+    .map(({ name }) => name);
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  const toRow = (values: unknown): object => {
+    const row: Record<string, unknown> = { ...blank };
+    for (let index = 0; index < names.length; index++)
+      row[names[index]!] = (values as unknown[])[index];
+    return row;
+  };
+  return {
+    reader: true,
+    run: (parameters) => statement.run(parameters),
+    all: (parameters) => statement.all(parameters).map(toRow),
+    *iterate(parameters) {
+      for (const values of statement.iterate(parameters)) yield toRow(values);
+    },
+  };
+}
+
 function reusingStatements(file: Sqlite.Database): SqliteDatabase {
-  const statements = new Map<string, Sqlite.Statement>();
+  const statements = new Map<string, SqliteStatement>();
   return {
     get inTransaction() {
       return file.inTransaction;
@@ -40,7 +65,7 @@ function reusingStatements(file: Sqlite.Database): SqliteDatabase {
       let statement = statements.get(source);
       if (!statement) {
         if (statements.size >= CACHED_STATEMENTS) statements.clear();
-        statements.set(source, (statement = file.prepare(source)));
+        statements.set(source, (statement = withQuickRows(file.prepare(source))));
       }
       return statement;
     },
@@ -79,6 +104,21 @@ export function postgresPool(connectionString: string): pg.Pool {
 
 export const isPostgres = <Schema>(db: Kysely<Schema>): boolean =>
   db.getExecutor().adapter instanceof PostgresAdapter;
+
+/** Reads the database as it was at one moment. Unlike a transaction here, it blocks no writer. */
+export const inSnapshot = <Schema, Result>(
+  db: Kysely<Schema>,
+  read: (snapshot: Kysely<Schema>) => Promise<Result>,
+): Promise<Result> =>
+  db.connection().execute(async (connection) => {
+    const begin = isPostgres(db) ? 'begin isolation level repeatable read' : 'begin deferred';
+    await connection.executeQuery(CompiledQuery.raw(begin));
+    try {
+      return await read(connection);
+    } finally {
+      await connection.executeQuery(CompiledQuery.raw('rollback'));
+    }
+  });
 
 const codeOf = (error: unknown): string =>
   error instanceof Error && 'code' in error ? String(error.code) : '';

@@ -14,6 +14,8 @@ const migrations: Record<string, Migration> = {
   '004-community': community,
 };
 
+export const latestMigration = Object.keys(migrations).at(-1)!;
+
 async function appliedMigrations(db: Kysely<Tables>): Promise<string[]> {
   const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
   if (!tables.some(({ name }) => name === 'kysely_migration')) return [];
