@@ -1,6 +1,5 @@
 import type { Server as HttpServer } from 'node:http';
 import { Id, type ClientEvents, type ServerEvents } from '@foyer/domain';
-import { createAdapter } from '@socket.io/postgres-adapter';
 import type { FastifyBaseLogger } from 'fastify';
 import { Server, type Socket } from 'socket.io';
 import * as z from 'zod';
@@ -8,6 +7,7 @@ import { authenticate, type Actor } from './actor';
 import type { Database } from './database';
 import { Refusal } from './errors';
 import { rooms, type Live } from './live';
+import { relayThrough } from './relay';
 
 type Client = Socket<ClientEvents, ServerEvents, object, { actor: Actor }>;
 
@@ -29,7 +29,9 @@ export function openSockets(
     maxHttpBufferSize: MAX_PACKET_BYTES,
   });
   const report = (err: unknown): void => log.warn({ err }, 'A live update failed');
-  if (pool) io.adapter(createAdapter(pool, { errorHandler: report }));
+  // Closing the transports, unlike disconnecting, tells clients to come back and then refetch.
+  const bounceClients = (): void => io.of('/').sockets.forEach((socket) => socket.conn.close());
+  if (pool) io.adapter(relayThrough(pool, { onError: report, onGap: bounceClients }));
 
   const identify = (socket: Client): Promise<Actor> =>
     authenticate(db, socket.handshake.auth.token);
@@ -79,7 +81,6 @@ export function openSockets(
     disconnect(from) {
       if (from.length > 0) io.in(from).disconnectSockets(true);
     },
-    // Closing the transports, unlike disconnecting, tells clients to come back.
     async close() {
       io.engine.close();
       await io.of('/').adapter.close();
