@@ -1,4 +1,4 @@
-import { defineConfig } from 'vitest/config';
+import { defineConfig, type TestUserConfig } from 'vitest/config';
 import { postgresBinaries } from './test-support/postgres.ts';
 
 const hasPostgres = postgresBinaries() !== null;
@@ -8,16 +8,26 @@ if (!hasPostgres) {
   console.warn(`Skipped the PostgreSQL tests: ${cause}.`);
 }
 
-const patience = { testTimeout: 60_000, hookTimeout: 60_000 };
-const server = { ...patience, include: ['apps/server/src/**/*.test.ts'] };
-const onPostgres = { ...server, name: 'postgres', globalSetup: 'test-support/postgres-setup.ts' };
+const postgresSetup = hasPostgres ? ['test-support/postgres-setup.ts'] : [];
+const server = { include: ['apps/server/src/**/*.test.ts'] };
+
+const projects: TestUserConfig[] = [
+  { name: 'domain', include: ['packages/domain/**/*.test.ts'] },
+  { name: 'sqlite', ...server },
+  ...(hasPostgres ? [{ name: 'postgres', ...server, globalSetup: postgresSetup }] : []),
+  {
+    // The built command as real processes, killed, raced and fed bad input.
+    name: 'survival',
+    include: ['apps/server/survival/*.test.ts'],
+    globalSetup: ['test-support/build-setup.ts', ...postgresSetup],
+    testTimeout: 240_000,
+  },
+];
 
 export default defineConfig({
   test: {
-    projects: [
-      { test: { ...patience, name: 'domain', include: ['packages/domain/**/*.test.ts'] } },
-      { test: { ...server, name: 'sqlite' } },
-      ...(hasPostgres ? [{ test: onPostgres }] : []),
-    ],
+    projects: projects.map((project) => ({
+      test: { testTimeout: 60_000, hookTimeout: 60_000, ...project },
+    })),
   },
 });

@@ -40,8 +40,9 @@ async function asSuperuser(url: string, statement: string): Promise<void> {
 }
 
 /** A fresh PostgreSQL database where the test run has a server for it, and otherwise nothing. */
-export async function freshPostgres(): Promise<string | undefined> {
-  const superuserUrl = process.env.TEST_POSTGRES_URL;
+export async function freshPostgres(
+  superuserUrl = process.env.TEST_POSTGRES_URL,
+): Promise<string | undefined> {
   if (!superuserUrl) return undefined;
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   await asSuperuser(superuserUrl, `create database ${name}`);

@@ -1,0 +1,3 @@
+import { build } from '../scripts/lib/targets.js';
+
+export default (): Promise<void> => build(['server']);
