@@ -1,7 +1,6 @@
 import { hoursOn, mergeWindows } from '../rules/opening-hours';
 import type { Closure, Schedule } from '../schemas/schedule';
-import { addDays } from '../wall-clock';
-import { instantAt } from './zone';
+import { daysAfter, instantAt } from './zone';
 
 export interface Calendar {
   zone: string;
@@ -30,7 +29,7 @@ export function openingsOn(calendar: Calendar, date: string): Opening[] {
 
   const midnight = instantAt(calendar.zone, date, '24:00');
   if (last[1] >= midnight) {
-    const [morning] = ownOpenings(calendar, addDays(date, 1));
+    const [morning] = ownOpenings(calendar, daysAfter(date, 1));
     if (morning && morning[0] <= midnight) last[1] = Math.max(last[1], morning[1]);
   }
   return openings;

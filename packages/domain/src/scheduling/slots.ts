@@ -1,10 +1,10 @@
 import type { ErrorCode } from '../errors';
 import type { LocalTime } from '../schemas/fields';
 import type { Slot, SlotDay } from '../schemas/schedule';
-import { addDays, MINUTE } from '../wall-clock';
+import { MINUTE } from '../wall-clock';
 import { peakOccupancy, type Span } from './occupancy';
 import { openingsOn, type Calendar } from './openings';
-import { instantAt, isoInstant, localTimeAt } from './zone';
+import { daysAfter, instantAt, isoInstant, localTimeAt } from './zone';
 
 export interface SlotRules extends Calendar {
   durationMin: number;
@@ -36,7 +36,7 @@ export const bookableDates = (
   rules: Horizon & Pick<SlotRules, 'ignoreNotice'>,
 ): { from: string; to: string } => ({
   from: localTimeAt(rules.zone, earliestStart(rules)).date,
-  to: addDays(localTimeAt(rules.zone, rules.now).date, rules.schedule.horizonDays),
+  to: daysAfter(localTimeAt(rules.zone, rules.now).date, rules.schedule.horizonDays),
 });
 
 /** The time in which a hold can affect a start on these dates. */
@@ -76,9 +76,11 @@ function availability(rules: SlotRules): (start: number) => number | SlotRefusal
   };
 }
 
-function* slotDays(rules: SlotRules, from: string, to: string): Generator<SlotDay> {
+/** Every date from `from` to `to` inclusive, with its free slots. */
+export function listSlots(rules: SlotRules, from: string, to: string): SlotDay[] {
   const placesAt = availability(rules);
-  for (let date = from; date <= to; date = addDays(date, 1)) {
+  const days: SlotDay[] = [];
+  for (let date = from; date <= to; date = daysAfter(date, 1)) {
     const starts = offeredStarts(rules, date);
     const slots: Slot[] = [];
     let withoutSlots: SlotDay['state'] = starts.length > 0 ? 'out_of_range' : 'closed';
@@ -94,14 +96,10 @@ function* slotDays(rules: SlotRules, from: string, to: string): Generator<SlotDa
         withoutSlots = 'full';
       }
     }
-    yield { date, state: slots.length > 0 ? 'open' : withoutSlots, slots };
+    days.push({ date, state: slots.length > 0 ? 'open' : withoutSlots, slots });
   }
+  return days;
 }
-
-/** Every date from `from` to `to` inclusive, with its free slots. */
-export const listSlots = (rules: SlotRules, from: string, to: string): SlotDay[] => [
-  ...slotDays(rules, from, to),
-];
 
 /** Why a booking can't start at this instant, or null if it can. */
 export function judgeStart(rules: SlotRules, start: number): SlotRefusal | null {
@@ -121,8 +119,11 @@ export function nextFreeSlot(
   until?: string,
 ): (LocalTime & { start: string }) | null {
   const { from, to } = bookableDates(rules);
-  for (const { date, slots } of slotDays(rules, from, until && until < to ? until : to)) {
-    if (slots[0]) return { start: slots[0].start, date, time: slots[0].time };
+  const last = until && until < to ? until : to;
+  const placesAt = availability(rules);
+  for (let date = from; date <= last; date = daysAfter(date, 1)) {
+    const free = offeredStarts(rules, date).find((start) => typeof placesAt(start) === 'number');
+    if (free !== undefined) return { start: isoInstant(free), ...localTimeAt(rules.zone, free) };
   }
   return null;
 }

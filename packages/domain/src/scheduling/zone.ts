@@ -35,12 +35,16 @@ function offsetAt(zone: string, instant: number): number {
 const dateOfDay = remember(CACHED_DAYS, (day: number) =>
   new Date(day * DAY).toISOString().slice(0, 10),
 );
+const dayOfDate = remember(CACHED_DAYS, (date: string) => Date.parse(date) / DAY);
 const clockTimes = Array.from({ length: DAY / MINUTE }, (_, minute) => clockTime(minute));
 
 function readClock(sinceEpoch: number): LocalTime {
   const day = Math.floor(sinceEpoch / DAY);
   return { date: dateOfDay(day), time: clockTimes[Math.floor((sinceEpoch - day * DAY) / MINUTE)]! };
 }
+
+/** `addDays` from the cache, for loops over many dates. */
+export const daysAfter = (date: string, days: number): string => dateOfDay(dayOfDate(date) + days);
 
 /** What the wall clock in `zone` shows at `instant`. */
 export const localTimeAt = (zone: string, instant: number): LocalTime =>
@@ -54,7 +58,7 @@ export const utcOffsetMinutes = (zone: string, instant: number): number =>
  * change skips moves forward by the change; one that it repeats takes the earlier instant.
  */
 export function instantAt(zone: string, date: string, time: string): number {
-  const wall = Date.parse(date) + minutesOfDay(time) * MINUTE;
+  const wall = dayOfDate(date) * DAY + minutesOfDay(time) * MINUTE;
   const shows = (instant: number): boolean => instant + offsetAt(zone, instant) === wall;
   const byOldOffset = wall - offsetAt(zone, wall - DAY);
   const byNewOffset = wall - offsetAt(zone, wall + DAY);
