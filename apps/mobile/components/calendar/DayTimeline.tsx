@@ -9,7 +9,7 @@ import { layOutDay, type Cluster } from './day-layout';
 import { VisitBlock } from './VisitBlock';
 
 const HOUR_HEIGHT = 104;
-const NARROWEST_LANE = 116;
+const NARROWEST_LANE = 110;
 const GUTTER = 46;
 const GAP = 3;
 

@@ -53,7 +53,7 @@ export function CatalogueScreen(): ReactNode {
   return (
     <Screen
       title="Catalogue"
-      subtitle="What residents can book, in the order they see it"
+      subtitle="In the order that residents see it"
       actions={<Button compact icon="plus" label="New Category" onPress={() => setEditing({})} />}
       query={query}
     >

@@ -13,7 +13,7 @@ import { useToday } from '@/lib/hooks/use-clock';
 import { useFollowingDate } from '@/lib/hooks/use-following-date';
 import { useSchemaForm } from '@/lib/hooks/use-form';
 import { askToConfirm } from '@/lib/stores/overlay-store';
-import { counted, facts, formatDate } from '@/lib/utils/format';
+import { counted, facts, relativeDay } from '@/lib/utils/format';
 
 function ClosureDialog({ onClose }: { onClose: () => void }): ReactNode {
   const today = useToday();
@@ -36,7 +36,8 @@ function ClosureDialog({ onClose }: { onClose: () => void }): ReactNode {
 }
 
 function ClosureCard({ closure: { id, from, to, reason } }: { closure: Closure }): ReactNode {
-  const days = from === to ? formatDate(from) : `${formatDate(from)} – ${formatDate(to)}`;
+  const today = useToday();
+  const days = [...new Set([from, to])].map((date) => relativeDay(date, today)).join(' – ');
   const confirmReopening = (): void =>
     askToConfirm({
       title: 'Reopen these days?',

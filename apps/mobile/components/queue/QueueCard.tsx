@@ -1,5 +1,5 @@
 import { allowedMoves, type RequestSummary } from '@foyer/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { RequestCard } from '@/components/requests/RequestCard';
 import { Button } from '@/components/ui/Button';
@@ -10,7 +10,11 @@ import { changeStatus } from '@/lib/hooks/use-requests';
 import { showSuccess } from '@/lib/stores/overlay-store';
 import { formatAge } from '@/lib/utils/format';
 
-export function QueueCard({ request }: { request: RequestSummary }): ReactNode {
+export const QueueCard = memo(function QueueCard({
+  request,
+}: {
+  request: RequestSummary;
+}): ReactNode {
   const { title, residentName, excerpt, status, overdue, createdAt } = request;
   const now = useNow();
   const moves = allowedMoves(request, 'staff', now);
@@ -47,4 +51,4 @@ export function QueueCard({ request }: { request: RequestSummary }): ReactNode {
       />
     </RequestCard>
   );
-}
+});

@@ -14,7 +14,6 @@ import { useCategoryIcon } from '@/lib/hooks/use-catalogue';
 import { useToday } from '@/lib/hooks/use-clock';
 import type { IconName } from '@/lib/theme/icons';
 import type { Tone } from '@/lib/theme/tokens';
-import type { Tone } from '@/lib/theme/tokens';
 import { counted, facts, formatSpan, relativeTime, unitName } from '@/lib/utils/format';
 
 export const statusLook = ({ status, offered }: RequestSummary): { label: string; tone: Tone } =>

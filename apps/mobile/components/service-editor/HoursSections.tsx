@@ -1,4 +1,11 @@
-import { hoursOn, weekdayNames, weekdays, type OpeningWindow, type Weekday } from '@foyer/domain';
+import {
+  hoursOn,
+  shortWeekday,
+  weekdayNames,
+  weekdays,
+  type OpeningWindow,
+  type Weekday,
+} from '@foyer/domain';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
@@ -86,7 +93,7 @@ export function SpecialDates({ form }: ServiceFormProps): ReactNode {
   return (
     <Section title="Special dates" icon="calendar">
       <Text variant="small" tone="muted">
-        Other hours, or none, on one date. They replace the weekly hours.
+        Other hours, or none, on one date. Tap its day to close it.
       </Text>
       {Object.keys(overrides)
         .sort()
@@ -103,7 +110,7 @@ export function SpecialDates({ form }: ServiceFormProps): ReactNode {
             </View>
             <DayHours
               day={formatDate(date)}
-              tag="Open"
+              tag={shortWeekday(date)}
               shifts={overrides[date]!}
               onChange={(shifts) => setHours(date, shifts)}
             />

@@ -22,16 +22,15 @@ import type { PhotoRef } from '@/lib/hooks/use-photo-source';
 import { counted, facts, relativeDay } from '@/lib/utils/format';
 import type { ServiceFormProps } from './service-form';
 
-/** The next two weeks by the form as it stands, or nothing while its hours or rules are invalid. */
-function useDraftSlots({ form }: ServiceFormProps): Loadable<SlotDays> | undefined {
+/** The next two weeks by the form as it stands or, while that is invalid, as it last stood. */
+function useDraftSlots({ form }: ServiceFormProps): { query: Loadable<SlotDays>; valid: boolean } {
   const [durationMin, schedule] = useWatch({
     control: form.control,
     name: ['durationMin', 'schedule'],
   });
   const settled = useDebounced(JSON.stringify({ durationMin, schedule }));
   const { data: input } = SlotPreviewInput.safeParse(JSON.parse(settled));
-  const query = useSlotPreview(input);
-  return input && query;
+  return { query: useSlotPreview(input), valid: input !== undefined };
 }
 
 function firstSlot(days: SlotDay[] = []): CatalogueService['nextFree'] {
@@ -53,7 +52,7 @@ export function CardPreview({ form, categories, cover }: CardPreviewProps): Reac
     coverPhotoId = null,
     categoryId,
   } = useWatch({ control: form.control });
-  const nextFree = firstSlot(useDraftSlots({ form })?.data?.days);
+  const nextFree = firstSlot(useDraftSlots({ form }).query.data?.days);
   return (
     <View role="group" aria-label="Card preview" className="mb-2 gap-2">
       <Caption>What residents will see</Caption>
@@ -119,10 +118,10 @@ function Fortnight({ days }: { days: SlotDay[] }): ReactNode {
 }
 
 export function SlotPreview({ form }: ServiceFormProps): ReactNode {
-  const query = useDraftSlots({ form });
+  const { query, valid } = useDraftSlots({ form });
   return (
     <Section title="Times this offers" icon="eye">
-      {query ? (
+      {valid ? (
         <Loaded query={query} rows={1}>
           {({ days }) => <Fortnight days={days} />}
         </Loaded>

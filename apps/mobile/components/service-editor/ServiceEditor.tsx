@@ -35,7 +35,7 @@ function ServiceForm({ categories, service, categoryId }: Props): ReactNode {
   const today = useToday();
   const draftName = service ? `service:${service.id}` : `new-service:${categoryId}`;
   const initial = service ? withoutPastDates(service, today) : blankService(categoryId);
-  const [resumed, setResumed] = useState(() => readDraft(draftName) !== undefined);
+  const [resumed, setResumed] = useState(() => Object.keys(readDraft(draftName) ?? {}).length > 0);
   const [form, draft] = useDraftForm(draftName, ServiceInput, initial);
   const newCover = usePhotoDraft(draftName, 1);
 

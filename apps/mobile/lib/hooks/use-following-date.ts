@@ -15,9 +15,11 @@ export function useFollowingDate<Values extends FieldValues, Output>(
       formState: { values: true },
       callback() {
         const date = form.getValues(start);
-        const follows = date !== previous && form.getValues(end) === previous;
+        const moved = date !== previous;
+        const follows = moved && form.getValues(end) === previous;
         previous = date;
         if (follows) form.setValue(end, date);
+        if (moved && form.getFieldState(end).invalid) void form.trigger(end);
       },
     });
   }, [form, start, end]);
