@@ -2,3 +2,4 @@ export { expect } from '@playwright/test';
 export * from '../../apps/server/src/testing';
 export * from './fixtures';
 export * from './page';
+export * from './desk';
