@@ -26,6 +26,7 @@ test('the Queue and the Calendar are worked by keyboard', async ({ building, vis
   await expect(text(desk, 'Nothing is waiting for the desk.')).toBeVisible();
 
   await reach(tab(desk, 'Calendar'), 'Enter');
+  await expect(text(desk, 'Nothing is waiting for the desk.')).toBeHidden();
   await reach(card(desk, 'go to a date'), 'Enter');
   await reach(radio(desk, 'Tuesday 9 March'), 'Enter');
   await reach(card(desk, '10:00–11:00'), 'Enter');

@@ -104,7 +104,7 @@ test('search finds closed requests by unit, name and reference, whatever the chi
   await expect(text(desk, 'Nothing for “nobody”')).toBeVisible();
 });
 
-test('the Queue fetches one page, and the next on scrolling', async ({
+test('the Queue fetches one page, the next on scrolling, and keeps its place', async ({
   server,
   building,
   visit,
@@ -129,6 +129,10 @@ test('the Queue fetches one page, and the next on scrolling', async ({
     await expect(card(desk, 'Last Inline')).toBeVisible({ timeout: 200 });
   }).toPass({ intervals: [0] });
   expect(laterPages).not.toEqual([]);
+
+  await card(desk, 'Last Inline').click();
+  await button(desk, 'Back').click();
+  await expect(card(desk, 'Last Inline')).toBeInViewport();
 });
 
 test('of two staff acting at once, the second is told who did what', async ({

@@ -1,5 +1,6 @@
+import { useIsFocused } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { IconName } from '@/lib/theme/icons';
 import { shadows } from '@/lib/theme/tokens';
@@ -95,12 +96,16 @@ function Capsule({
   );
 }
 
+/** On the web, a tab behind the open one would otherwise stay in the keyboard's tab order. */
+function Scene({ children }: PropsWithChildren): ReactNode {
+  return <View className={cx('flex-1', !useIsFocused() && 'web:invisible')}>{children}</View>;
+}
+
 export function FloatingTabs({ tabs }: { tabs: Tab[] }): ReactNode {
   return (
     <InTabsContext value={true}>
       <Tabs
-        // Also on the web, where hidden tabs would otherwise stay in the keyboard's tab order.
-        detachInactiveScreens
+        screenLayout={({ children }) => <Scene>{children}</Scene>}
         screenOptions={{ headerShown: false }}
         tabBar={(props) => <Capsule tabs={tabs} {...props} />}
       >
