@@ -44,6 +44,9 @@ function ApartmentCard({
 }): ReactNode {
   const { unitLabel, settlementDate } = apartment;
   const occupants = occupantsOf(apartment);
+  const settlement = settlementDate
+    ? `Settlement ${formatDate(settlementDate)}`
+    : 'No settlement date';
   const showActions = (): void =>
     showOptions({
       title: unitName(unitLabel),
@@ -63,10 +66,7 @@ function ApartmentCard({
         icon="home"
         tone={occupants ? 'brand' : 'muted'}
         label={unitName(unitLabel)}
-        description={facts(
-          occupants || 'Vacant',
-          settlementDate ? `Settlement ${formatDate(settlementDate)}` : 'No settlement date',
-        )}
+        description={`${occupants || 'Vacant'}\n${settlement}`}
         onPress={showActions}
       />
     </Card>

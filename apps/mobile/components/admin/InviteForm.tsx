@@ -53,7 +53,7 @@ export function InviteForm({ unitLabel = '' }: { unitLabel?: string }): ReactNod
 
   function startOver(values: InviteInput): void {
     setOccupied(false);
-    form.reset(values);
+    form.reset(values, { keepFieldsRef: true });
   }
 
   // An answer about one apartment's household must never be applied to another's.
@@ -68,7 +68,7 @@ export function InviteForm({ unitLabel = '' }: { unitLabel?: string }): ReactNod
     try {
       setIssued(await sendInvite(values));
       startOver(blank(role));
-      setTimeout(() => form.setFocus(role === 'resident' ? 'unitLabel' : 'email'));
+      form.setFocus(role === 'resident' ? 'unitLabel' : 'email');
     } catch (error) {
       if (!isRefusal(error, 'household_unclear')) throw error;
       setOccupied(true);
@@ -126,7 +126,7 @@ export function InviteForm({ unitLabel = '' }: { unitLabel?: string }): ReactNod
           tone="good"
           icon="key"
           title={`${placeOf(issued)}: ${readableCode(issued.code)}`}
-          message={`Pass this code to ${issued.email}. Foyer sends no e-mail.`}
+          message={`Nothing is sent for you, so pass this code to ${issued.email}.`}
         />
       )}
     </Section>

@@ -46,7 +46,7 @@ export function AnnouncementEditor(): ReactNode {
         />
         <SwitchField form={form} name="pinned" label="Pin" hint="Keeps it first on Home" />
       </Section>
-      <Section title="Image, if you like" icon="image">
+      <Section title="Image (optional)" icon="image">
         <PhotoWells draft={image} />
       </Section>
     </Screen>

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { IconButton } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { Card, Section } from '@/components/ui/Card';
 import { Title } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { Loaded } from '@/components/ui/States';
@@ -36,7 +36,11 @@ export function EventScreen(): ReactNode {
             <Card flush>
               <EventPlaces event={event} />
             </Card>
-            {event.description !== '' && <Text selectable>{event.description}</Text>}
+            {event.description !== '' && (
+              <Section title="About" icon="info">
+                <Text selectable>{event.description}</Text>
+              </Section>
+            )}
             {isStaff && <Attendees id={id} />}
           </>
         )}

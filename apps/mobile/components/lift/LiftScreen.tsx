@@ -33,7 +33,7 @@ export function LiftScreen(): ReactNode {
   const { building } = useAccount();
   const today = useToday();
   const [form, draft] = useDraftForm('lift', LiftInput, {
-    date: today,
+    date: '',
     slotStarts: [],
     purpose: undefined,
     itemNote: '',
@@ -42,7 +42,7 @@ export function LiftScreen(): ReactNode {
   const { errors, isSubmitting } = useFormState({ control: form.control });
   const [draftDate, draftSlots] = useWatch({ control: form.control, name: ['date', 'slotStarts'] });
   const [date, picked] = draftDate < today ? [today, []] : [draftDate, draftSlots];
-  const [shown, setShown] = useState(date);
+  const [shown, setShown] = useState(draftDate);
   const day = useLiftDay(date);
   const problem = liftSelectionProblem(picked, building);
 
@@ -89,7 +89,7 @@ export function LiftScreen(): ReactNode {
       </Section>
       <Section title="When" icon="calendar">
         <DayPicker
-          shown={shown}
+          shown={shown < today ? today : shown}
           onShow={setShown}
           earliest={today}
           latest={addDays(today, limits.liftHorizonDays)}

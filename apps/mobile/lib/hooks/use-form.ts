@@ -35,21 +35,30 @@ export interface Draft {
   discard: () => void;
 }
 
+/** Only edits are kept, so that an old draft can't undo a colleague's change to another field. */
+function editsTo(initial: FieldValues, values: FieldValues): FieldValues | undefined {
+  const edits = Object.entries(values).filter(
+    ([field, value]) => JSON.stringify(value) !== JSON.stringify(initial[field]),
+  );
+  return edits.length > 0 ? Object.fromEntries(edits) : undefined;
+}
+
 /** A form whose input survives leaving the screen and restarting the app. */
 export function useDraftForm<Input extends FieldValues, Output extends FieldValues>(
   name: string,
   schema: z.ZodType<Output, Input>,
   defaultValues: DefaultValues<NoInfer<Input>>,
 ): [Form<Input, Output>, Draft] {
+  const [initial] = useState(defaultValues);
   const [restored] = useState(() => ({ ...defaultValues, ...readDraft<Input>(name) }));
   const form = useSchemaForm(schema, restored);
   useEffect(
     () =>
       form.subscribe({
         formState: { values: true },
-        callback: ({ values }) => writeDraft(name, values),
+        callback: ({ values }) => writeDraft(name, editsTo(initial, values)),
       }),
-    [form, name],
+    [form, name, initial],
   );
 
   const keyName = `${name}:key`;

@@ -25,18 +25,20 @@ export function TextField<Values extends FieldValues, Output>(
   const { ref, onChange, onBlur } = field;
   const submit = use(SubmitContext);
   const value = String(field.value ?? '');
+  // An error that tidying will clear would vanish mid-tap, and move what is being tapped.
+  const error = tidy && tidy(value) !== value ? undefined : fieldState.error;
 
   return (
     <Field
       {...{ label, hint, optional }}
-      error={fieldState.error?.message}
+      error={error?.message}
       counter={limit ? `${value.length}/${limit}` : undefined}
     >
       <Input
         ref={ref}
         aria-label={label}
         value={value}
-        invalid={fieldState.invalid}
+        invalid={error !== undefined}
         style={input.multiline && { minHeight: 88 }}
         onChangeText={(typed) => onChange(parse(typed))}
         onSubmitEditing={input.multiline || tidy ? undefined : submit}
