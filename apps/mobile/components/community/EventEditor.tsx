@@ -9,8 +9,7 @@ import { FieldError } from '@/components/ui/form/Field';
 import { Submit } from '@/components/ui/form/Submit';
 import { NumberField, TextField, TimeField } from '@/components/ui/form/TextFields';
 import { goBack } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
-import { Awaiting } from '@/components/ui/States';
+import { AwaitingScreen, Screen } from '@/components/ui/Screen';
 import { useToday } from '@/lib/hooks/use-clock';
 import { saveEvent, useEvent } from '@/lib/hooks/use-community';
 import { useFollowingDate } from '@/lib/hooks/use-following-date';
@@ -107,11 +106,7 @@ function EventForm({ event }: { event?: CommunityEvent }): ReactNode {
 function SavedEvent({ id }: { id: string }): ReactNode {
   const query = useEvent(id);
   if (query.data) return <EventForm event={query.data} />;
-  return (
-    <Screen query={query}>
-      <Awaiting query={query} />
-    </Screen>
-  );
+  return <AwaitingScreen query={query} />;
 }
 
 export function EventEditor(): ReactNode {

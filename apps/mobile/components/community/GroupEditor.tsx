@@ -5,8 +5,7 @@ import { Section } from '@/components/ui/Card';
 import { Submit } from '@/components/ui/form/Submit';
 import { TextField } from '@/components/ui/form/TextFields';
 import { goBack } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
-import { Awaiting } from '@/components/ui/States';
+import { AwaitingScreen, Screen } from '@/components/ui/Screen';
 import { saveGroup, useGroup, useMembers } from '@/lib/hooks/use-community';
 import { submittingDraft, useDraftForm } from '@/lib/hooks/use-form';
 import { Roster } from './Roster';
@@ -51,11 +50,7 @@ function GroupForm({ group }: { group?: Group }): ReactNode {
 function SavedGroup({ id }: { id: string }): ReactNode {
   const query = useGroup(id);
   if (query.data) return <GroupForm group={query.data} />;
-  return (
-    <Screen query={query}>
-      <Awaiting query={query} />
-    </Screen>
-  );
+  return <AwaitingScreen query={query} />;
 }
 
 export function GroupEditor(): ReactNode {

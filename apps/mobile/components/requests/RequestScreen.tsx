@@ -6,8 +6,8 @@ import { Conversation } from '@/components/thread/Conversation';
 import { ReplyBox, startReply } from '@/components/thread/ReplyBox';
 import { useThreadScroll } from '@/components/thread/use-thread-scroll';
 import { Button } from '@/components/ui/Button';
-import { Screen } from '@/components/ui/Screen';
-import { Awaiting, shownData } from '@/components/ui/States';
+import { AwaitingScreen, Screen } from '@/components/ui/Screen';
+import { shownData } from '@/components/ui/States';
 import type { Loadable } from '@/lib/hooks/use-paged';
 import { useRequest } from '@/lib/hooks/use-requests';
 import { useReadReceipt, useThread } from '@/lib/hooks/use-thread';
@@ -74,9 +74,5 @@ export function RequestScreen(): ReactNode {
   const request = shownData(query);
   if (request)
     return <RequestView key={id} query={query} request={request} justSent={sent === '1'} />;
-  return (
-    <Screen query={query}>
-      <Awaiting query={query} />
-    </Screen>
-  );
+  return <AwaitingScreen query={query} />;
 }

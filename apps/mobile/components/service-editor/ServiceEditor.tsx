@@ -8,13 +8,11 @@ import { Button } from '@/components/ui/Button';
 import { Submit } from '@/components/ui/form/Submit';
 import { goBack } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
-import { Screen } from '@/components/ui/Screen';
-import { Awaiting } from '@/components/ui/States';
+import { AwaitingScreen, Screen } from '@/components/ui/Screen';
 import { useCatalogue } from '@/lib/hooks/use-catalogue';
 import { saveService, useServiceToEdit } from '@/lib/hooks/use-catalogue-editing';
 import { useToday } from '@/lib/hooks/use-clock';
 import { submittingDraft, useDraftForm } from '@/lib/hooks/use-form';
-import type { Loadable } from '@/lib/hooks/use-paged';
 import { usePhotoDraft } from '@/lib/hooks/use-photo-draft';
 import { readDraft } from '@/lib/stores/draft-store';
 import { showSuccess } from '@/lib/stores/overlay-store';
@@ -106,15 +104,9 @@ function ServiceForm({ categories, service, categoryId }: Props): ReactNode {
   );
 }
 
-const waitingFor = (query: Loadable<unknown>): ReactNode => (
-  <Screen query={query}>
-    <Awaiting query={query} />
-  </Screen>
-);
-
 function SavedService({ id, categories }: { id: string; categories: Category[] }): ReactNode {
   const query = useServiceToEdit(id);
-  if (!query.data) return waitingFor(query);
+  if (!query.data) return <AwaitingScreen query={query} />;
   return (
     <ServiceForm categories={categories} service={query.data} categoryId={query.data.categoryId} />
   );
@@ -124,7 +116,7 @@ export function ServiceEditor(): ReactNode {
   const { id, categoryId = '' } = useLocalSearchParams<{ id?: string; categoryId?: string }>();
   const query = useCatalogue();
   const categories = query.data?.categories;
-  if (!categories) return waitingFor(query);
+  if (!categories) return <AwaitingScreen query={query} />;
   return id ? (
     <SavedService id={id} categories={categories} />
   ) : (

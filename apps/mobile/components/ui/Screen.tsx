@@ -20,7 +20,7 @@ import type { Loadable, Paged } from '@/lib/hooks/use-paged';
 import { Button } from './Button';
 import { BackBar, Header, InTabsContext, type HeaderProps } from './Header';
 import { StaleBanner } from './StaleBanner';
-import { Empty, Loaded, type EmptyProps } from './States';
+import { Awaiting, Empty, Loaded, type EmptyProps } from './States';
 
 interface FrameProps extends HeaderProps, PropsWithChildren {
   /** The screen's main query: pulled to refresh, and dated by the Offline banner. */
@@ -91,6 +91,13 @@ export function Screen({ footer, scroll, children, ...frame }: ScreenProps): Rea
     </Frame>
   );
 }
+
+/** In place of a screen that can't be drawn until its record is here. */
+export const AwaitingScreen = ({ query }: { query: Loadable<unknown> }): ReactNode => (
+  <Screen query={query}>
+    <Awaiting query={query} />
+  </Screen>
+);
 
 interface ListScreenProps<Item> extends FrameProps {
   query: Loadable<Item[]> & Partial<Pick<Paged<Item>, 'hasMore' | 'loadMore'>>;
