@@ -6,13 +6,13 @@ import { sep } from 'node:path';
 import { main, root } from './lib/run.js';
 import { build } from './lib/targets.js';
 
-const { INIT_CWD = root, npm_config_global, npm_config_install_links } = process.env;
-const startedOutside = !`${realpathSync(INIT_CWD)}${sep}`.startsWith(`${root}${sep}`);
+const startedIn = realpathSync(process.env.INIT_CWD ?? root);
+const startedOutside = !`${startedIn}${sep}`.startsWith(`${root}${sep}`);
 
 await main(async () => {
   if (!startedOutside) return;
   // Otherwise npm links the command to a temporary clone, which it then deletes.
-  if (npm_config_global === 'true' && npm_config_install_links !== 'true') {
+  if (process.env.npm_config_global === 'true' && process.env.npm_config_install_links !== 'true') {
     throw new Error('To install globally from git or a folder, add --install-links.');
   }
   await build();

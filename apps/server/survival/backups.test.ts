@@ -86,9 +86,10 @@ test.each(databases)(
     await Promise.all(load.run(server, () => load.acknowledged.size > 500));
     const before = [...load.acknowledged.keys()];
 
-    let outcome;
-    const writers = load.run(server, () => outcome);
-    outcome = await install.run(['backup', file]);
+    let finished = false;
+    const writers = load.run(server, () => finished);
+    const outcome = await install.run(['backup', file]);
+    finished = true;
     await Promise.all(writers);
     expect(outcome).toMatchObject(success);
 
