@@ -7,6 +7,7 @@ import {
   type TestBuilding,
   type TestServer,
 } from '../../apps/server/src/testing';
+import { signedInStorage } from '../../test-support/browser-session';
 
 /** An instant by Sydney's summer clock, which holds until 4 April 2027. */
 export const sydney = (date: string, time: string): string =>
@@ -18,14 +19,6 @@ interface Fixtures {
   building: TestBuilding;
   /** Opens the app in a browser of its own, signed in as this person or else signed out. */
   visit: (person: Person | null, path?: string, options?: BrowserContextOptions) => Promise<Page>;
-}
-
-async function signedInStorage(person: Person): Promise<{ name: string; value: string }[]> {
-  const session = { state: { account: await person.get('/me') }, version: 0 };
-  return [
-    { name: 'foyer.token', value: person.token },
-    { name: 'foyer.session', value: JSON.stringify(session) },
-  ];
 }
 
 export const test = base.extend<Fixtures>({
@@ -45,12 +38,11 @@ export const test = base.extend<Fixtures>({
     const crashes: Error[] = [];
 
     await provide(async (person, path = '/', options) => {
-      const localStorage = person ? await signedInStorage(person) : [];
       const context = await browser.newContext({
         baseURL: server.url,
         timezoneId: 'Australia/Sydney',
         reducedMotion: 'reduce',
-        storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
+        storageState: person ? await signedInStorage(server.url, person.token) : undefined,
         ...options,
       });
       const page = await context.newPage();
