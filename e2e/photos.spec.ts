@@ -83,6 +83,24 @@ test('no photo is dropped silently: too many, unreadable or not uploaded', async
   expect(await submitAndFetchPhotos(page, resident)).toHaveLength(3);
 });
 
+test("a format that the browser doesn't know is named, and the photos beside it are kept", async ({
+  building,
+  visit,
+}) => {
+  const { page } = await openForm(building, visit);
+  await addPhotos(
+    page,
+    {
+      name: 'IMG_0001.HEIC',
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from('ftypheic'),
+    },
+    await samplePhoto(),
+  );
+  await expect(text(page, /can't read IMG_0001.HEIC \(HEIC\)/)).toBeVisible();
+  await expect(button(page, 'Open photo 1')).toBeVisible();
+});
+
 test('a restart with the picker open restores the slot, note and photos', async ({
   building,
   visit,

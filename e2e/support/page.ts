@@ -19,17 +19,20 @@ export const dialog = (page: Page): Locator => page.getByRole('dialog');
 /** A card or row, by any part of its text. */
 export const card = (scope: Scope, name: string): Locator => scope.getByRole('button', { name });
 
-export async function addPhotos(page: Page, ...buffers: Buffer[]): Promise<void> {
+export async function addPhotos(
+  page: Page,
+  ...photos: (Buffer | { name: string; mimeType: string; buffer: Buffer })[]
+): Promise<void> {
   await button(page, /^Add photo/)
     .first()
     .click();
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Choose from library').click();
-  const files = buffers.map((buffer, index) => ({
-    name: `${index}.jpg`,
-    mimeType: 'image/jpeg',
-    buffer,
-  }));
+  const files = photos.map((photo, index) =>
+    Buffer.isBuffer(photo)
+      ? { name: `${index}.jpg`, mimeType: 'image/jpeg', buffer: photo }
+      : photo,
+  );
   await (await chooser).setFiles(files);
 }
 

@@ -41,7 +41,7 @@ export function HomeScreen(): ReactNode {
             key={label}
             flush
             onPress={() => router.navigate(path)}
-            className="flex-1 items-center gap-2 px-1 py-3.5"
+            className="flex-1 items-center gap-2 px-2 py-3.5"
           >
             <IconChip icon={icon} tone={tone} />
             <Text variant="label" className="text-center">

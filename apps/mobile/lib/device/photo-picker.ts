@@ -1,10 +1,7 @@
-import { limits } from '@foyer/domain';
-import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-import { savePhoto } from './photo-files';
 
 export type PhotoSource = 'camera' | 'library';
-export type PickedPhoto = ImagePicker.ImagePickerAsset;
+export type PickedPhoto = Pick<ImagePicker.ImagePickerAsset, 'uri' | 'fileName' | 'mimeType'>;
 
 /** The photos that the person picked (none if they backed out), or `denied`. */
 export async function pickPhotos(
@@ -29,15 +26,4 @@ export async function pickPhotos(
 export async function photosPickedBeforeRestart(): Promise<PickedPhoto[]> {
   const result = await ImagePicker.getPendingResultAsync();
   return (result && 'assets' in result && result.assets) || [];
-}
-
-/** Shrinks a photo and keeps it on the device. Returns the name of its file. */
-export async function shrinkAndKeep({ uri, mimeType }: PickedPhoto): Promise<string> {
-  // The picker's own width and height may be from before the photo was turned upright.
-  const image = ImageManipulator.manipulate(uri);
-  const { width, height } = await image.renderAsync();
-  const scale = Math.min(1, limits.photoLongEdge / Math.max(width, height));
-  const scaled = (edge: number): number => Math.max(1, Math.round(edge * scale));
-  const size = { width: scaled(width), height: scaled(height) };
-  return savePhoto(scale < 1 ? image.resize(size) : image, { ...size, mimeType });
 }

@@ -5,10 +5,10 @@ import { discardPhoto, photoFormPart } from '../device/photo-files';
 import {
   photosPickedBeforeRestart,
   pickPhotos,
-  shrinkAndKeep,
   type PhotoSource,
   type PickedPhoto,
 } from '../device/photo-picker';
+import { shrinkAndKeep } from '../device/photo-shrinking';
 import { discardDraft, readDraft, useDraft, writeDraft } from '../stores/draft-store';
 import { counted } from '../utils/format';
 import { isRefusal, messageOf } from '../utils/refusal';
@@ -49,8 +49,8 @@ const none: DraftPhoto[] = [];
 const pickerOwner = 'photo-picker';
 
 const unreadable = ({ fileName, mimeType }: PickedPhoto): string => {
-  const format = (mimeType?.split('/')[1] ?? fileName?.split('.').pop())?.toUpperCase();
-  return `This device can't read ${fileName ?? 'that photo'}${format ? ` as a ${format} picture` : ''}. Use a JPEG or PNG`;
+  const format = (fileName?.match(/\.(\w+)$/)?.[1] ?? mimeType?.split('/')[1])?.toUpperCase();
+  return `This device can't read ${fileName ?? 'that photo'}${format ? ` (${format})` : ''}. Use a JPEG or PNG picture`;
 };
 
 /** The photos of one form: picked, shrunk, kept on the device and uploaded ahead of Submit. */
