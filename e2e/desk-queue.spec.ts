@@ -131,6 +131,7 @@ test('the Queue fetches one page, the next on scrolling, and keeps its place', a
   expect(laterPages).not.toEqual([]);
 
   await card(desk, 'Last Inline').click();
+  await expect(text(desk, leak.description)).toBeVisible();
   await button(desk, 'Back').click();
   await expect(card(desk, 'Last Inline')).toBeInViewport();
 });
