@@ -15,7 +15,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAwareScrollView, KeyboardStickyView } from '@/lib/device/keyboard';
-import { canUnmountRows } from '@/lib/device/lists';
+import { rowWindow } from '@/lib/device/lists';
 import { useAction } from '@/lib/hooks/use-action';
 import type { Loadable, Paged } from '@/lib/hooks/use-paged';
 import { Button } from './Button';
@@ -117,10 +117,7 @@ export function ListScreen<Item extends { id: string }>(props: ListScreenProps<I
         {...useScrollProps(query, 0)}
         data={query.data}
         renderItem={({ item }) => <View className="pb-2.5">{renderItem(item)}</View>}
-        initialNumToRender={7}
-        windowSize={7}
-        disableVirtualization={!canUnmountRows}
-        onEndReached={loadMore}
+        {...rowWindow(query.data?.length ?? 0, loadMore)}
         ListHeaderComponent={
           <View className="gap-3 pb-2.5">
             <Header {...header} />

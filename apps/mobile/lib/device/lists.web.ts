@@ -1,3 +1,14 @@
-// The web never tells a list that a row has moved, or that a covered screen's size and scroll
-// position are not real. A list that unmounts rows by those numbers ends up blank.
-export const canUnmountRows = false;
+import type { RowWindow } from './lists';
+
+/**
+ * Every loaded row is drawn. A window of rows can end up blank or stuck on the web, where a list
+ * isn't told that a row has moved, and a covered screen reports no size and no scroll position.
+ */
+export const rowWindow = (rows: number, loadMore?: () => void): RowWindow => ({
+  disableVirtualization: true,
+  initialNumToRender: Math.max(1, rows),
+  scrollEventThrottle: 100,
+  onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+    if (contentSize.height - contentOffset.y < 2 * layoutMeasurement.height) loadMore?.();
+  },
+});
