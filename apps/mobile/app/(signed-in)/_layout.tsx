@@ -2,12 +2,13 @@ import { Stack } from 'expo-router';
 import { use, type ReactNode } from 'react';
 import { AppStack } from '@/components/navigation/AppStack';
 import { AccountContext, useAccountSync } from '@/lib/hooks/use-account';
-import { useLiveUpdates } from '@/lib/hooks/use-live-updates';
+import { useLiveUpdates, useRefreshOnNavigation } from '@/lib/hooks/use-live-updates';
 import { usePush } from '@/lib/hooks/use-push';
 
 function Listeners(): ReactNode {
   useAccountSync();
   useLiveUpdates();
+  useRefreshOnNavigation();
   usePush();
   return null;
 }

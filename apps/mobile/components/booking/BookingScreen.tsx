@@ -8,15 +8,16 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { categoryIconOf } from '@/components/catalogue/search';
 import { PhotoWells } from '@/components/photos/PhotoWells';
 import { SentAlready } from '@/components/requests/SentAlready';
+import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { IconLine, Section } from '@/components/ui/Card';
 import { ChoiceField } from '@/components/ui/form/ChoiceFields';
 import { TextField } from '@/components/ui/form/TextFields';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Empty, Loaded } from '@/components/ui/States';
+import { categoryIconOf } from '@/lib/constants/category-meta';
 import { accessMeta } from '@/lib/constants/request-meta';
 import { useAccount } from '@/lib/hooks/use-account';
 import { useCatalogue } from '@/lib/hooks/use-catalogue';
@@ -107,33 +108,35 @@ function BookingForm({ query, catalogue, service, userId, userName }: Props): Re
       )}
       <ServiceIntro service={service} categoryIcon={categoryIconOf(catalogue, service)} />
       <WhenSection choice={choice} />
-      {service.asksAccess && (
-        <Section title="Access" icon="key">
-          <ChoiceField
-            as="cards"
+      <BelowTheFold>
+        {service.asksAccess && (
+          <Section title="Access" icon="key">
+            <ChoiceField
+              as="cards"
+              form={form}
+              name="access"
+              label="How do we get in?"
+              options={accessOptions}
+            />
+          </Section>
+        )}
+        <Section title="Note" icon="chat">
+          <TextField
             form={form}
-            name="access"
-            label="How do we get in?"
-            options={accessOptions}
+            name="note"
+            label={service.notePrompt || 'Anything we should know?'}
+            optional={!service.noteRequired}
+            multiline
+            limit={limits.textLength}
           />
         </Section>
-      )}
-      <Section title="Note" icon="chat">
-        <TextField
-          form={form}
-          name="note"
-          label={service.notePrompt || 'Anything we should know?'}
-          optional={!service.noteRequired}
-          multiline
-          limit={limits.textLength}
-        />
-      </Section>
-      <Section title={`Photos, up to ${limits.bookingPhotos}`} icon="camera">
-        <PhotoWells draft={photos} />
-      </Section>
-      <IconLine icon="people">
-        Everyone in the household can see this booking and its messages.
-      </IconLine>
+        <Section title={`Photos, up to ${limits.bookingPhotos}`} icon="camera">
+          <PhotoWells draft={photos} />
+        </Section>
+        <IconLine icon="people">
+          Everyone in the household can see this booking and its messages.
+        </IconLine>
+      </BelowTheFold>
     </Screen>
   );
 }

@@ -98,7 +98,8 @@ export function SlotFooter<Input extends FieldValues, Output>(
               ? facts(
                   `${relativeTime(picked, today)} for ${formatDuration(visit.durationMin)}`,
                   zoneNote,
-                  alongWith,
+                  // It wraps as a whole.
+                  alongWith?.replaceAll(' ', '\u00a0'),
                 )
               : 'Pick a time to continue'}
           </Text>

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { Caption, RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
-import { categoryLook } from '@/lib/constants/category-meta';
+import { categoryIconOf, categoryLook } from '@/lib/constants/category-meta';
 import { useCatalogue } from '@/lib/hooks/use-catalogue';
 import { useToday } from '@/lib/hooks/use-clock';
-import { categoryIconOf } from './search';
 import { nextFreeLine, openService } from './ServiceCard';
 
 /** The services that the household booked last. Draws nothing without history. */

@@ -6,11 +6,10 @@ import { Card, Divider, IconLine } from '@/components/ui/Card';
 import { IconChip } from '@/components/ui/Icon';
 import { Photo } from '@/components/ui/Photo';
 import { Text } from '@/components/ui/Text';
-import { categoryLook } from '@/lib/constants/category-meta';
+import { categoryIconOf, categoryLook } from '@/lib/constants/category-meta';
 import { useToday } from '@/lib/hooks/use-clock';
 import type { PhotoRef } from '@/lib/hooks/use-photo-source';
 import { facts, formatDuration, relativeTime } from '@/lib/utils/format';
-import { categoryIconOf } from './search';
 
 export const nextFreeLine = (
   { nextFree }: Pick<CatalogueService, 'nextFree'>,

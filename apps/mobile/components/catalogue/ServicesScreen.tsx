@@ -69,7 +69,7 @@ export function ServicesScreen(): ReactNode {
   const [typed, setTyped] = useState('');
   const search = typed.trim();
   return (
-    <Screen title="Services" subtitle="What the concierge can arrange for you" query={query}>
+    <Screen title="Services" subtitle="What the concierge can arrange" query={query}>
       <SearchBox label="Search services" value={typed} onChange={setTyped} />
       <Loaded query={query}>
         {(catalogue) =>

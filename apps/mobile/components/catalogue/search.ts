@@ -18,8 +18,3 @@ export function searchServices(
     )
     .sort((a, b) => Number(mentionsAll(b.name)) - Number(mentionsAll(a.name)));
 }
-
-export const categoryIconOf = (
-  { categories }: Catalogue,
-  service: CatalogueService,
-): string | undefined => categories.find(({ id }) => id === service.categoryId)?.icon;

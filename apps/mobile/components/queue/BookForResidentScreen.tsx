@@ -1,7 +1,7 @@
 import type { Person } from '@foyer/domain';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { categoryIconOf, searchServices } from '@/components/catalogue/search';
+import { searchServices } from '@/components/catalogue/search';
 import { ServiceCard } from '@/components/catalogue/ServiceCard';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -9,6 +9,7 @@ import { Avatar } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
 import { ListScreen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
+import { categoryIconOf } from '@/lib/constants/category-meta';
 import { useCatalogue } from '@/lib/hooks/use-catalogue';
 import { useDebounced } from '@/lib/hooks/use-debounced';
 import { usePeople } from '@/lib/hooks/use-directory';

@@ -5,6 +5,7 @@ import type { TextInput } from 'react-native';
 import { Conversation } from '@/components/thread/Conversation';
 import { ReplyBox, startReply } from '@/components/thread/ReplyBox';
 import { useThreadScroll } from '@/components/thread/use-thread-scroll';
+import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { Button } from '@/components/ui/Button';
 import { AwaitingScreen, Screen } from '@/components/ui/Screen';
 import { shownData } from '@/components/ui/States';
@@ -62,8 +63,10 @@ function RequestView({ query, request, justSent }: Props): ReactNode {
         <RequestActions request={request} onAskConcierge={askToCancel} />
       </RequestHero>
       <RequestFacts request={request} />
-      <Timeline events={request.timeline} />
-      <Conversation thread={thread} onLayout={onThreadLayout} onLoadEarlier={loadEarlier} />
+      <BelowTheFold>
+        <Timeline events={request.timeline} />
+        <Conversation thread={thread} onLayout={onThreadLayout} onLoadEarlier={loadEarlier} />
+      </BelowTheFold>
     </Screen>
   );
 }

@@ -27,7 +27,7 @@ export function RequestsScreen(): ReactNode {
   return (
     <ListScreen
       title="Requests"
-      subtitle="Your household's bookings and issues"
+      subtitle="Bookings, lift and issues"
       query={useRequests(filter)}
       renderItem={(request) => <RequestCard request={request} />}
       empty={whenEmpty[filter]}

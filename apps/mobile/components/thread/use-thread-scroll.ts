@@ -38,8 +38,9 @@ export function useThreadScroll({ messages }: Thread, unreadCount: number): Thre
   }
 
   function noteIfAtEnd(): boolean {
-    const { offset, height, viewport } = page.current;
-    const atEnd = viewport > 0 && height - viewport - offset < nearby;
+    const { offset, height, viewport, threadTop } = page.current;
+    const atEnd =
+      viewport > 0 && threadTop > 0 && height > threadTop && height - viewport - offset < nearby;
     if (atEnd && messages.data && tally.unseen > 0) setTally({ ...tally, unseen: 0 });
     return atEnd;
   }
@@ -62,6 +63,7 @@ export function useThreadScroll({ messages }: Thread, unreadCount: number): Thre
     loadEarlier,
     onThreadLayout({ nativeEvent }) {
       page.current.threadTop = nativeEvent.layout.y;
+      noteIfAtEnd();
     },
     scroll: {
       ref: view,

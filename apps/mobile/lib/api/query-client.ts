@@ -1,7 +1,11 @@
 import { DAY } from '@foyer/domain';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient, type QueryKey } from '@tanstack/react-query';
-import { persistQueryClient, removeOldestQuery } from '@tanstack/query-persist-client-core';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  removeOldestQuery,
+} from '@tanstack/query-persist-client-core';
 import { storage } from '../device/storage';
 import { isRefusal } from '../utils/refusal';
 
@@ -25,20 +29,33 @@ export const shortLived = { gcTime: 60_000, meta: { shortLived: true } };
 const persister = createAsyncStoragePersister({
   storage,
   key: 'foyer.cache',
-  throttleTime: 250,
+  throttleTime: 0,
   retry: removeOldestQuery,
 });
 
-/** Reads the cache back from the device, and keeps it written from then on. */
+let nextSave: ReturnType<typeof setTimeout> | undefined;
+
+// The library's own subscription writes the whole cache at once, in the middle of opening a screen.
+function saveSoon(): void {
+  nextSave ??= setTimeout(() => {
+    nextSave = undefined;
+    void persistQueryClientSave({
+      queryClient,
+      persister,
+      dehydrateOptions: {
+        shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.shortLived,
+      },
+    });
+  }, 400);
+}
+
+queryClient.getQueryCache().subscribe((event) => {
+  if (event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success'))
+    saveSoon();
+});
+
 export const restoreCache = (): Promise<void> =>
-  persistQueryClient({
-    queryClient,
-    persister,
-    maxAge: keptFor,
-    dehydrateOptions: {
-      shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.shortLived,
-    },
-  })[1];
+  persistQueryClientRestore({ queryClient, persister, maxAge: keptFor });
 
 export async function clearCache(): Promise<void> {
   queryClient.clear();

@@ -1,4 +1,4 @@
-import type { CategoryIcon } from '@foyer/domain';
+import type { Catalogue, CatalogueService, CategoryIcon } from '@foyer/domain';
 import type { Tone } from '../theme/tokens';
 
 export const categoryIconMeta: Record<CategoryIcon, { label: string; tone: Tone }> = {
@@ -25,3 +25,8 @@ export function categoryLook(name: string | undefined): { icon: CategoryIcon; to
   const icon = name && Object.hasOwn(categoryIconMeta, name) ? (name as CategoryIcon) : 'bell';
   return { icon, tone: categoryIconMeta[icon].tone };
 }
+
+export const categoryIconOf = (
+  { categories }: Catalogue,
+  service: CatalogueService | undefined,
+): string | undefined => categories.find(({ id }) => id === service?.categoryId)?.icon;

@@ -2,6 +2,7 @@ import type { Catalogue, SlotDays, SlotsQuery } from '@foyer/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { catalogueApi } from '../api/catalogue';
 import { shortLived } from '../api/query-client';
+import { categoryIconOf } from '../constants/category-meta';
 import { keys } from './query-keys';
 
 export const useCatalogue = (): UseQueryResult<Catalogue> =>
@@ -9,10 +10,11 @@ export const useCatalogue = (): UseQueryResult<Catalogue> =>
 
 /** The icon of a service's category, if the catalogue is at hand. It never causes a fetch. */
 export function useCategoryIcon(serviceId: string | null): string | undefined {
-  const select = ({ services, categories }: Catalogue): string | undefined => {
-    const categoryId = services.find(({ id }) => id === serviceId)?.categoryId;
-    return categories.find(({ id }) => id === categoryId)?.icon;
-  };
+  const select = (catalogue: Catalogue): string | undefined =>
+    categoryIconOf(
+      catalogue,
+      catalogue.services.find(({ id }) => id === serviceId),
+    );
   return useQuery({ queryKey: keys.catalogue, queryFn: catalogueApi.whole, enabled: false, select })
     .data;
 }

@@ -1,8 +1,9 @@
 import type { NotificationCategory } from '@foyer/domain';
 import type { QueryKey } from '@tanstack/react-query';
+import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { checkConnection } from '../api/connection';
-import { refresh } from '../api/query-client';
+import { queryClient, refresh } from '../api/query-client';
 import { socket } from '../realtime/socket';
 import { keys } from './query-keys';
 import { useOnline } from './use-online';
@@ -29,6 +30,23 @@ socket.on('message:new', (message) => {
   receiveMessage(message);
   void refresh(keys.request(message.recordId), keys.requestLists);
 });
+
+/**
+ * Tabs stay mounted, and edits to the catalogue, events or pins send no event. So moving between
+ * screens refetches whatever has grown old, once the new screen is drawn.
+ */
+export function useRefreshOnNavigation(): void {
+  const pathname = usePathname();
+  useEffect(() => {
+    const refetchOld = (): Promise<void> =>
+      queryClient.refetchQueries(
+        { type: 'active', predicate: (query) => query.isStaleByTime(30_000) },
+        { cancelRefetch: false },
+      );
+    const timer = setTimeout(refetchOld, 300);
+    return () => clearTimeout(timer);
+  }, [pathname]);
+}
 
 /** Keeps the socket up while signed in and online. */
 export function useLiveUpdates(): void {
