@@ -63,6 +63,7 @@ describe('the cutoff', () => {
 test('only the household confirms an offered time, whatever the cutoff', () => {
   const offer = request('booking', 'requested', { offered: true });
   expect(actions(offer, 'resident', start - 1)).toBe('accept cancel reschedule');
+  expect(actions(offer, 'resident', start)).toBe('cancel reschedule');
   expect(actions(offer, 'staff')).not.toContain('confirm');
 });
 

@@ -22,9 +22,9 @@ export interface Transition {
 const until = (deadline: string | null, now: number): boolean =>
   deadline !== null && now <= Date.parse(deadline);
 
-const offered: Condition = (request) => request.offered;
 const notOffered: Condition = (request) => !request.offered;
 const started: Condition = ({ start }, now) => start !== null && now >= Date.parse(start);
+const offerStands: Condition = (request, now) => request.offered && !started(request, now);
 const reopenable: Condition = ({ reopenUntil }, now) => until(reopenUntil, now);
 // The household never chose an offered time, so the cutoff doesn't bind them to it.
 const inTime: Condition = (request, now) => request.offered || until(request.cancelBy, now);
@@ -42,7 +42,7 @@ const lift: Transition[] = [
 
 // prettier-ignore
 const booking: Transition[] = [
-  { action: 'accept',     by: 'resident', from: ['requested'],   to: 'confirmed', when: offered },
+  { action: 'accept',     by: 'resident', from: ['requested'],   to: 'confirmed', when: offerStands },
   { action: 'complete',   by: 'staff',    from: ['confirmed'],   to: 'completed', when: started },
   { action: 'offer',      by: 'staff',    from: ['requested'],   to: 'requested', movesTime: true },
   { action: 'reschedule', by: 'staff',    from: ['requested'],   to: 'requested', movesTime: true },

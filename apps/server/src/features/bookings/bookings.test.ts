@@ -53,8 +53,11 @@ describe('booking', () => {
     expect(
       await outcomes(services.map((service) => book(resident, service, at('03-10 09:00')))),
     ).toEqual({ ok: 10, too_many_unconfirmed: 2 });
-    await setStatus(admin, (await admin.get('/queue')).items[0], 'confirmed');
+    const { id, start } = await setStatus(admin, (await admin.get('/queue')).items[0], 'confirmed');
     expect((await book(resident, services[0], at('03-11 09:00'))).status).toBe('requested');
+    await expect(
+      resident.post(`/bookings/${id}/reschedule`, { from: start, start: at('03-12 09:00') }),
+    ).rejects.toMatchObject({ code: 'too_many_unconfirmed' });
   });
 
   it('lets staff book for a resident inside the notice, but not over capacity', async () => {

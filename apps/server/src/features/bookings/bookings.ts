@@ -9,13 +9,14 @@ import {
 import type * as z from 'zod';
 import { asResident, type Actor, type Resident } from '../../platform/actor';
 import { transact, type Context } from '../../platform/context';
-import { flag, lockRow } from '../../platform/database';
+import { flag } from '../../platform/database';
 import { invalid, parseInput, Refusal, refusalAt } from '../../platform/errors';
 import type { BookableService } from '../catalogue';
 import {
   applyMove,
   findRequest,
   getRequest,
+  lockHousehold,
   openRequest,
   permitMove,
   type HeldTime,
@@ -57,7 +58,7 @@ async function requireNotHeld(
   if (own) throw new Refusal('already_booked', { recordId: own.id });
 }
 
-async function requireRoomToWait({ db, now }: Context, { householdId }: Resident): Promise<void> {
+async function requireRoomToWait({ db, now }: Context, householdId: string): Promise<void> {
   const [waiting] = await countUnconfirmed(db, { householdId, now: now() });
   if (waiting!.count >= limits.unconfirmedBookings) throw new Refusal('too_many_unconfirmed');
 }
@@ -69,7 +70,7 @@ export async function createBooking(
   input: BookingFields,
 ): Promise<void> {
   const resident = await residentFor(tx, actor, input.userId);
-  await lockRow(tx.db, 'households', resident.householdId);
+  await lockHousehold(tx, resident.householdId);
   const service = await lockService(tx, actor, input.serviceId);
   if (!service.active) throw new Refusal('service_archived');
   const { note, access = 'home', photos } = parseInput(bookingInputFor(service), input);
@@ -77,7 +78,7 @@ export async function createBooking(
   const start = Date.parse(input.start);
   await requireNotHeld(tx, { serviceId: service.id, start, userId: resident.id });
   await requireFreeStart(tx, actor, service, start);
-  if (actor.role === 'resident') await requireRoomToWait(tx, resident);
+  if (actor.role === 'resident') await requireRoomToWait(tx, resident.householdId);
 
   await openRequest(tx, actor, {
     id,
@@ -128,6 +129,10 @@ export const moveBooking = (
     if (start === booking.start)
       throw invalid('start', 'Pick a different time from the one it has');
 
+    if (to === 'requested' && booking.status === 'confirmed') {
+      await lockHousehold(tx, booking.householdId);
+      await requireRoomToWait(tx, booking.householdId);
+    }
     const service = await lockService(tx, actor, booking.serviceId);
     await requireNotHeld(tx, { serviceId: service.id, start, userId: booking.userId });
     await requireFreeStart(tx, actor, service, start, id);

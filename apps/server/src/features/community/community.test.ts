@@ -23,6 +23,13 @@ it('promotes and tells the longest waiting when someone cancels', async () => {
   });
 });
 
+it('passes over a deactivated resident when a place comes free', async () => {
+  const { admin, path, people } = await fullEvent(3);
+  await admin.post(`/users/${people[1].id}/deactivate`);
+  await people[0].delete(`${path}/signup`);
+  expect(await people[2].get(path)).toMatchObject({ myStatus: 'going', goingCount: 1 });
+});
+
 it('sends someone who rejoins to the back, but not someone who taps twice', async () => {
   const { admin, path, people } = await fullEvent(3);
   await people[1].delete(`${path}/signup`);

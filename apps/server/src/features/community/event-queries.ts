@@ -89,9 +89,11 @@ export const selectLongestWaiting = (
 ): Promise<{ userId: string }[]> =>
   db
     .selectFrom('eventSignups')
+    .innerJoin('users', 'users.id', 'eventSignups.userId')
     .select('userId')
     .where('eventId', '=', eventId)
     .where('status', '=', 'waitlist')
+    .where('users.active', '=', 1)
     .orderBy('position')
     .limit(count)
     .execute();

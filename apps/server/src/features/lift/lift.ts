@@ -14,7 +14,7 @@ import { asResident, type Actor } from '../../platform/actor';
 import type { Context } from '../../platform/context';
 import { lockRow, unlessDuplicate } from '../../platform/database';
 import { Refusal, refusalAt } from '../../platform/errors';
-import { openRequest } from '../requests';
+import { lockHousehold, openRequest } from '../requests';
 import { insertHolds, insertReservation, selectReservedSpans } from './queries';
 
 type GridSlot = Span & { time: string; state: LiftDay['slots'][number]['state'] };
@@ -63,6 +63,8 @@ export async function reserveLift(
   const today = localTimeAt(building.timezone, tx.now()).date;
   if (date > addDays(today, limits.liftHorizonDays)) throw new Refusal('slot_too_far');
 
+  const resident = asResident(actor);
+  await lockHousehold(tx, resident.householdId);
   await lockRow(tx.db, 'buildings', building.id);
   const slots = (await gridOn(tx, actor, date)).filter(({ time }) => slotStarts.includes(time));
   if (slots.length < slotStarts.length) throw new Refusal('slot_not_offered');
@@ -76,7 +78,7 @@ export async function reserveLift(
     kind: 'lift',
     title: `Lift · ${liftPurposeLabels[purpose]}`,
     status: 'requested',
-    resident: asResident(actor),
+    resident,
     text: itemNote,
     time: { start: slots[0]!.start, end, heldUntil: end },
   });

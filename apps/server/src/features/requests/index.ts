@@ -1,3 +1,4 @@
+export { lockHousehold } from './household-lock';
 export { applyMove, cancelFutureRequests, openRequest, type HeldTime } from './lifecycle';
 export { permitMove } from './moves';
 export { findRequest, getRequest, mayReadRequest, presentSummary } from './presenting';
