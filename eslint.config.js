@@ -6,7 +6,7 @@ import typescript from 'typescript-eslint';
 
 const app = './apps/mobile';
 const server = './apps/server/src';
-const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
+const tests = ['**/*.test.{js,ts,tsx}', '**/testing/**', 'e2e/**'];
 
 const features = readdirSync(new URL(`${server}/features`, import.meta.url));
 

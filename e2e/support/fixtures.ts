@@ -22,6 +22,7 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   async server({}, provide) {
     const server = await startTestServer({
       now: sydney('2027-03-08', '07:00'),

@@ -25,7 +25,11 @@ class File {
   }
 }
 
-export const fileSystem = { File, Directory: File, Paths: { document: 'file:///documents' } };
+export const fileSystem = {
+  File,
+  Directory: File,
+  Paths: { document: 'file:///documents', cache: 'file:///cache' },
+};
 
 export const manipulator = {
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
@@ -71,6 +75,7 @@ export const notifications = {
   setNotificationChannelAsync: jest.fn(async () => null),
   getPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),
   requestPermissionsAsync: jest.fn(async () => granted),
+  dismissAllNotificationsAsync: jest.fn(async () => {}),
   scheduleNotificationAsync: jest.fn(async () => 'id'),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
 };

@@ -2,13 +2,13 @@ import { Stack } from 'expo-router';
 import { use, type ReactNode } from 'react';
 import { AppStack } from '@/components/navigation/AppStack';
 import { AccountContext, useAccountSync } from '@/lib/hooks/use-account';
-import { useLiveUpdates, useRefreshOnNavigation } from '@/lib/hooks/use-live-updates';
+import { useLiveUpdates, useRefreshOfOldData } from '@/lib/hooks/use-live-updates';
 import { usePush } from '@/lib/hooks/use-push';
 
 function Listeners(): ReactNode {
   useAccountSync();
   useLiveUpdates();
-  useRefreshOnNavigation();
+  useRefreshOfOldData();
   usePush();
   return null;
 }

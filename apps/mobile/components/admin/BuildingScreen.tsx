@@ -3,20 +3,21 @@ import type { ReactNode } from 'react';
 import { Grid, Section } from '@/components/ui/Card';
 import { Submit } from '@/components/ui/form/Submit';
 import { NumberField, TextField, TimeField } from '@/components/ui/form/TextFields';
-import { goBack } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { useAccount } from '@/lib/hooks/use-account';
 import { editBuilding } from '@/lib/hooks/use-directory';
 import { submitting, useSchemaForm } from '@/lib/hooks/use-form';
+import { useLeave } from '@/lib/hooks/use-leave';
 import { showSuccess } from '@/lib/stores/overlay-store';
 
 export function BuildingScreen(): ReactNode {
   const { building } = useAccount();
   const form = useSchemaForm(BuildingSettings, building);
+  const leave = useLeave();
   const submit = submitting(form, async (settings) => {
     await editBuilding(settings);
     showSuccess('Building saved');
-    goBack();
+    leave();
   });
 
   return (

@@ -5,11 +5,11 @@ import { Section } from '@/components/ui/Card';
 import { SwitchField } from '@/components/ui/form/ChoiceFields';
 import { Submit } from '@/components/ui/form/Submit';
 import { TextField } from '@/components/ui/form/TextFields';
-import { goBack } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { publishAnnouncement } from '@/lib/hooks/use-announcements';
 import { submittingDraft, useDraftForm } from '@/lib/hooks/use-form';
 import { usePhotoDraft } from '@/lib/hooks/use-photo-draft';
+import { useLeave } from '@/lib/hooks/use-leave';
 import { showSuccess } from '@/lib/stores/overlay-store';
 
 export function AnnouncementEditor(): ReactNode {
@@ -19,13 +19,14 @@ export function AnnouncementEditor(): ReactNode {
     pinned: false,
   });
   const image = usePhotoDraft('announcement', 1);
+  const leave = useLeave();
   const submit = submittingDraft(
     form,
     draft,
     (input, key) => image.submit(([photoId]) => publishAnnouncement({ ...input, photoId }, key)),
     () => {
       showSuccess('Announcement published');
-      goBack();
+      leave();
     },
   );
 

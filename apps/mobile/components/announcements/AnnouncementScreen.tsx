@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { PhotoViewer } from '@/components/photos/PhotoViewer';
 import { Card, RowGroup } from '@/components/ui/Card';
-import { goBack, Title } from '@/components/ui/Header';
+import { Title } from '@/components/ui/Header';
 import { Photo } from '@/components/ui/Photo';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/lib/hooks/use-account';
 import { setPinned, useAnnouncement, withdrawAnnouncement } from '@/lib/hooks/use-announcements';
 import { useToday } from '@/lib/hooks/use-clock';
+import { goBack } from '@/lib/hooks/use-leave';
 import { askToConfirm } from '@/lib/stores/overlay-store';
 import { bylineOf } from './AnnouncementCard';
 

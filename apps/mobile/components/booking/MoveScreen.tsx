@@ -4,7 +4,6 @@ import { useState, type ReactNode } from 'react';
 import { whenOf } from '@/components/requests/RequestCard';
 import { Section } from '@/components/ui/Card';
 import { TextField } from '@/components/ui/form/TextFields';
-import { goBack } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Loaded, Missing } from '@/components/ui/States';
@@ -15,6 +14,7 @@ import { useToday } from '@/lib/hooks/use-clock';
 import { submitting, useSchemaForm } from '@/lib/hooks/use-form';
 import { changeTime, useRequest, type TimeMove } from '@/lib/hooks/use-requests';
 import { useSlotChoice, type PickedSlot } from '@/lib/hooks/use-slot-choice';
+import { useLeave } from '@/lib/hooks/use-leave';
 import { SlotFooter } from './SlotFooter';
 import { WhenSection } from './WhenSection';
 
@@ -48,8 +48,9 @@ function MoveForm({ booking, move }: { booking: Booking; move: TimeMove }): Reac
       form.clearErrors('root');
     },
   });
+  const leave = useLeave();
   const submit = submitting(form, ({ reason }) =>
-    changeTime(booking, move, picked!.start, reason || undefined).then(goBack),
+    changeTime(booking, move, picked!.start, reason || undefined).then(() => leave()),
   );
   const visit = { movingId: id, durationMin: (Date.parse(end) - Date.parse(start)) / MINUTE };
 

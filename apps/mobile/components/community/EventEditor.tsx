@@ -8,12 +8,12 @@ import { DateField, SwitchField } from '@/components/ui/form/ChoiceFields';
 import { FieldError } from '@/components/ui/form/Field';
 import { Submit } from '@/components/ui/form/Submit';
 import { NumberField, TextField, TimeField } from '@/components/ui/form/TextFields';
-import { goBack } from '@/components/ui/Header';
 import { AwaitingScreen, Screen } from '@/components/ui/Screen';
 import { useToday } from '@/lib/hooks/use-clock';
 import { saveEvent, useEvent } from '@/lib/hooks/use-community';
 import { useFollowingDate } from '@/lib/hooks/use-following-date';
 import { submittingDraft, useDraftForm } from '@/lib/hooks/use-form';
+import { useLeave } from '@/lib/hooks/use-leave';
 
 const WallTimeEvent = EventInput.extend({ start: WallTimeInput, end: WallTimeInput });
 
@@ -38,11 +38,12 @@ function EventForm({ event }: { event?: CommunityEvent }): ReactNode {
     WallTimeEvent,
     event ? { ...event, start: event.startLocal, end: event.endLocal } : blank,
   );
+  const leave = useLeave();
   const submit = submittingDraft(
     form,
     draft,
     (input, key) => saveEvent(event?.id, input, key),
-    goBack,
+    () => leave(),
   );
   const { errors } = useFormState({ control: form.control });
   useFollowingDate(form, 'start.date', 'end.date');

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { Section } from '@/components/ui/Card';
 import { Submit } from '@/components/ui/form/Submit';
 import { TextField } from '@/components/ui/form/TextFields';
-import { goBack } from '@/components/ui/Header';
 import { AwaitingScreen, Screen } from '@/components/ui/Screen';
 import { saveGroup, useGroup, useMembers } from '@/lib/hooks/use-community';
 import { submittingDraft, useDraftForm } from '@/lib/hooks/use-form';
+import { useLeave } from '@/lib/hooks/use-leave';
 import { Roster } from './Roster';
 
 const Members = ({ id }: { id: string }): ReactNode => (
@@ -19,11 +19,12 @@ function GroupForm({ group }: { group?: Group }): ReactNode {
     name: group?.name ?? '',
     description: group?.description ?? '',
   });
+  const leave = useLeave();
   const submit = submittingDraft(
     form,
     draft,
     (input, key) => saveGroup(group?.id, input, key),
-    goBack,
+    () => leave(),
   );
 
   return (

@@ -30,6 +30,7 @@ function FilledWell({
       <Thumbnail photos={draft.photos} index={index} />
       <Tap
         aria-label={`Remove ${name}`}
+        disabled={draft.sending}
         onPress={() => draft.remove(photo.file)}
         className="absolute right-0 top-0 w-11 items-end p-1"
       >
@@ -90,7 +91,7 @@ export function PhotoWells({ draft }: { draft: PhotoDraft }): ReactNode {
             <Tap
               key={place}
               aria-label={`Add photo ${photos.length + place + 1}`}
-              disabled={preparing > 0}
+              disabled={preparing > 0 || draft.sending}
               onPress={chooseSource}
               className={well}
             >

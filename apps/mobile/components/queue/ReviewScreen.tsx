@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import { ReasonDialog } from '@/components/requests/ReasonDialog';
 import { RequestCard } from '@/components/requests/RequestCard';
 import { Button, type ButtonProps } from '@/components/ui/Button';
-import { goBack } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { ListScreen } from '@/components/ui/Screen';
 import { useCatalogue } from '@/lib/hooks/use-catalogue';
 import { useNow } from '@/lib/hooks/use-clock';
 import { keepBooking, useMisfits } from '@/lib/hooks/use-desk';
+import { goBack } from '@/lib/hooks/use-leave';
 import { showSuccess } from '@/lib/stores/overlay-store';
 
 const causes: Record<Misfit['cause'], string> = {

@@ -45,6 +45,7 @@ function staffStep({ offered, overdue, status, residentName }: RequestDetail): s
 
 function residentStep(request: RequestDetail, now: number): string | undefined {
   const { offered, overdue, open, status, cancelByLocal } = request;
+  if (offered && overdue) return 'The time that was offered has passed. Pick another, or cancel.';
   if (offered)
     return 'The concierge has offered this time instead. Accept it, pick another, or cancel.';
   if (overdue && status === 'requested')

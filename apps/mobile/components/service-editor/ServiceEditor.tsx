@@ -6,7 +6,6 @@ import { confirmArchiving } from '@/components/catalogue-editor/archiving';
 import { reviewIfNeeded } from '@/components/queue/ReviewNotice';
 import { Button } from '@/components/ui/Button';
 import { Submit } from '@/components/ui/form/Submit';
-import { goBack } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { AwaitingScreen, Screen } from '@/components/ui/Screen';
 import { useCatalogue } from '@/lib/hooks/use-catalogue';
@@ -14,6 +13,7 @@ import { saveService, useServiceToEdit } from '@/lib/hooks/use-catalogue-editing
 import { useToday } from '@/lib/hooks/use-clock';
 import { submittingDraft, useDraftForm } from '@/lib/hooks/use-form';
 import { usePhotoDraft } from '@/lib/hooks/use-photo-draft';
+import { useLeave } from '@/lib/hooks/use-leave';
 import { readDraft } from '@/lib/stores/draft-store';
 import { showSuccess } from '@/lib/stores/overlay-store';
 import { DetailsSection, QuestionsSection } from './DetailsSections';
@@ -49,6 +49,7 @@ function ServiceForm({ categories, service, categoryId }: Props): ReactNode {
     [form],
   );
 
+  const leave = useLeave();
   const submit = submittingDraft(
     form,
     draft,
@@ -58,7 +59,7 @@ function ServiceForm({ categories, service, categoryId }: Props): ReactNode {
       ),
     () => {
       showSuccess(service ? 'Service saved' : 'Service added');
-      goBack();
+      leave();
       if (service) void reviewIfNeeded();
     },
   );
@@ -81,7 +82,7 @@ function ServiceForm({ categories, service, categoryId }: Props): ReactNode {
               look="outline"
               icon="archive"
               label="Archive"
-              onPress={() => confirmArchiving(service, goBack)}
+              onPress={() => confirmArchiving(service, () => leave())}
             />
           )
         }

@@ -1,5 +1,10 @@
-import { useRef, useState, type Ref } from 'react';
-import type { LayoutChangeEvent, ScrollView, ScrollViewProps } from 'react-native';
+import { useEffect, useRef, useState, type Ref } from 'react';
+import {
+  Keyboard,
+  type LayoutChangeEvent,
+  type ScrollView,
+  type ScrollViewProps,
+} from 'react-native';
 import type { Thread } from '@/lib/hooks/use-thread';
 
 const nearby = 80;
@@ -36,6 +41,14 @@ export function useThreadScroll({ messages }: Thread, unreadCount: number): Thre
       unseen: tally.unseen + Math.max(0, unreadCount - tally.unread),
     });
   }
+
+  // On phones the keyboard covers the end of the page without resizing it.
+  useEffect(() => {
+    const shown = Keyboard.addListener('keyboardDidShow', () => {
+      if (page.current.following) view.current?.scrollToEnd();
+    });
+    return () => shown.remove();
+  }, []);
 
   function noteIfAtEnd(): boolean {
     const { offset, height, viewport, threadTop } = page.current;

@@ -1,14 +1,12 @@
 import { router } from 'expo-router';
 import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { goBack } from '@/lib/hooks/use-leave';
 import { IconButton } from './Button';
 import { Heading, Text } from './Text';
 
 /** True on a tab's own screen, false on a screen pushed above the tabs. */
 export const InTabsContext = createContext(false);
-
-/** A screen opened by its address has nothing behind it, so it goes home. */
-export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
 
 export interface HeaderProps {
   title?: string;

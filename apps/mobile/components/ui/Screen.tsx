@@ -28,8 +28,8 @@ interface FrameProps extends HeaderProps, PropsWithChildren {
   query?: Loadable<unknown>;
 }
 
-/** The page, its safe area, banner and Back. For a screen that does its own scrolling. */
-export function Frame({ query, actions, children }: FrameProps): ReactNode {
+/** The page, its safe area, banner and Back. */
+function Frame({ query, actions, children }: FrameProps): ReactNode {
   return (
     <View role="main" className="flex-1 bg-page" style={{ paddingTop: useSafeAreaInsets().top }}>
       <StaleBanner query={query} />

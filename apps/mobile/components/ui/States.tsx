@@ -42,7 +42,7 @@ const pulse = {
   animationIterationCount: 'infinite',
 } as const;
 
-export function Skeleton({ rows = 3 }: { rows?: number }): ReactNode {
+function Skeleton({ rows = 3 }: { rows?: number }): ReactNode {
   const still = useReducedMotion();
   return (
     <View role="progressbar" aria-label="Loading" className="gap-2.5">

@@ -4,7 +4,7 @@ import { QueryClient, type QueryKey } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
-  removeOldestQuery,
+  type PersistedClient,
 } from '@tanstack/query-persist-client-core';
 import { storage } from '../device/storage';
 import { isRefusal } from '../utils/refusal';
@@ -26,11 +26,29 @@ export const queryClient = new QueryClient({
 /** Spread into a query whose answer is useless offline, such as free slots or a search. */
 export const shortLived = { gcTime: 60_000, meta: { shortLived: true } };
 
+// Android can write a larger row to its storage than it can read back.
+const mostCharacters = 600_000;
+
+/** The most recently fetched queries that fit. */
+function serialize(client: PersistedClient): string {
+  let room = mostCharacters;
+  const queries = client.clientState.queries
+    .filter(({ state }) => client.timestamp - state.dataUpdatedAt < keptFor)
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .filter((query) => {
+      const { length } = JSON.stringify(query);
+      if (length > room) return false;
+      room -= length;
+      return true;
+    });
+  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+}
+
 const persister = createAsyncStoragePersister({
   storage,
   key: 'foyer.cache',
   throttleTime: 0,
-  retry: removeOldestQuery,
+  serialize,
 });
 
 let nextSave: ReturnType<typeof setTimeout> | undefined;
@@ -54,8 +72,9 @@ queryClient.getQueryCache().subscribe((event) => {
     saveSoon();
 });
 
+/** An unreadable copy is dropped: all of it can be fetched again, unlike the session and drafts. */
 export const restoreCache = (): Promise<void> =>
-  persistQueryClientRestore({ queryClient, persister, maxAge: keptFor });
+  persistQueryClientRestore({ queryClient, persister, maxAge: keptFor }).catch(() => undefined);
 
 export async function clearCache(): Promise<void> {
   queryClient.clear();

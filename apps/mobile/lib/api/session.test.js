@@ -3,9 +3,9 @@ import { screen } from 'expo-router/testing-library';
 import { readDraft, writeDraft } from '@/lib/stores/draft-store';
 import { useSessionStore } from '@/lib/stores/session-store';
 import { openApp, signIn } from '@/testing/open-app';
-import { files, keychain } from '@/testing/phone';
+import { files, keychain, notifications } from '@/testing/phone';
 import { refusal, routes } from '@/testing/server';
-import { forgetSession } from './session';
+import { forgetSession, restoreDeviceState } from './session';
 
 const everythingStored = async () =>
   JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
@@ -21,11 +21,24 @@ test('the token rests in the keychain alone, and signs the next start in', async
   expect(routes['get /me'].mock.calls[0][0].headers.Authorization).toBe('Bearer secret-token');
 });
 
-test('signing out wipes the token, drafts and draft photos', async () => {
+test('an unreadable offline copy costs neither the session nor the drafts', async () => {
+  writeDraft('thread:1', 'Half a sentence');
+  await AsyncStorage.setItem('foyer.cache', '{"cut off');
+  useSessionStore.setState({ token: null });
+
+  await restoreDeviceState();
+  expect(useSessionStore.getState().token).toBe('secret-token');
+  expect(readDraft('thread:1')).toBe('Half a sentence');
+});
+
+test('signing out wipes the token, drafts, photos and alerts', async () => {
   writeDraft('thread:1', 'Private words');
   files.set('file:///documents/draft-photos/1.jpeg', {});
+  files.set('file:///cache/ImagePicker/1.jpeg', {});
+  notifications.dismissAllNotificationsAsync.mockClear();
 
   await forgetSession();
+  expect(notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
   expect(keychain.size).toBe(0);
   expect(files.size).toBe(0);
   expect(readDraft('thread:1')).toBeUndefined();

@@ -1,5 +1,6 @@
 import type { Session } from '@foyer/domain';
 import { discardAllPhotos } from '../device/photo-files';
+import { dismissAlerts } from '../device/push-gateway';
 import { tokenVault } from '../device/token-vault';
 import { useDraftStore } from '../stores/draft-store';
 import { useOverlayStore } from '../stores/overlay-store';
@@ -10,7 +11,7 @@ import { clearCache, restoreCache } from './query-client';
 async function wipePersonalData(): Promise<void> {
   useDraftStore.setState({}, true);
   useOverlayStore.setState(useOverlayStore.getInitialState());
-  await Promise.all([clearCache(), discardAllPhotos(), tokenVault.clear()]);
+  await Promise.all([clearCache(), discardAllPhotos(), dismissAlerts(), tokenVault.clear()]);
 }
 
 export async function adoptSession({ token, ...account }: Session): Promise<void> {

@@ -40,5 +40,9 @@ export async function discardPhoto(name: string): Promise<void> {
 }
 
 export async function discardAllPhotos(): Promise<void> {
-  if (folder().exists) folder().delete();
+  // The picker and the manipulator leave their own copies in the cache.
+  const copies = ['ImagePicker', 'ImageManipulator'].map(
+    (name) => new Directory(Paths.cache, name),
+  );
+  for (const directory of [folder(), ...copies]) if (directory.exists) directory.delete();
 }

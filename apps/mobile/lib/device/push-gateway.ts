@@ -43,3 +43,6 @@ export function createPushGateway(source: PushSource): PushGateway {
     },
   };
 }
+
+/** Takes this app's alerts out of the system's tray. */
+export const dismissAlerts = (): Promise<void> => Notifications.dismissAllNotificationsAsync();

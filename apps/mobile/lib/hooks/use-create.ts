@@ -1,10 +1,11 @@
 import type { RequestDetail } from '@foyer/domain';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { haptics } from '../device/haptics';
+import { showSuccess } from '../stores/overlay-store';
 import { isRefusal } from '../utils/refusal';
 import { submitting, type Draft, type Form } from './use-form';
+import { useLeave } from './use-leave';
 
 export interface Create {
   submit: () => Promise<void>;
@@ -19,6 +20,7 @@ export function useCreate<Input extends FieldValues, Output>(
   send: (values: Output, key: string) => Promise<RequestDetail>,
 ): Create {
   const [earlierId, setEarlierId] = useState<string>();
+  const leave = useLeave();
 
   const submit = submitting(form, async (values) => {
     setEarlierId(undefined);
@@ -26,7 +28,7 @@ export function useCreate<Input extends FieldValues, Output>(
       const { id } = await send(values, draft.key());
       draft.discard();
       haptics.succeed();
-      router.replace(`/request/${id}?sent=1`);
+      if (!leave(`/request/${id}?sent=1`)) showSuccess('Your request was sent');
     } catch (error) {
       if (!isRefusal(error, 'key_reused')) throw error;
       setEarlierId(error.recordId);

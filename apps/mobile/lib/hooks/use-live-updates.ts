@@ -32,10 +32,10 @@ socket.on('message:new', (message) => {
 });
 
 /**
- * Tabs stay mounted, and edits to the catalogue, events or pins send no event. So moving between
- * screens refetches whatever has grown old, once the new screen is drawn.
+ * Tabs stay mounted, and no event tells of an edited service, a pin or a request turning overdue. So
+ * whatever has grown old is refetched once a new screen is drawn, and every minute.
  */
-export function useRefreshOnNavigation(): void {
+export function useRefreshOfOldData(): void {
   const pathname = usePathname();
   useEffect(() => {
     const refetchOld = (): Promise<void> =>
@@ -44,7 +44,11 @@ export function useRefreshOnNavigation(): void {
         { cancelRefetch: false },
       );
     const timer = setTimeout(refetchOld, 300);
-    return () => clearTimeout(timer);
+    const repeat = setInterval(refetchOld, 60_000);
+    return () => {
+      clearTimeout(timer);
+      clearInterval(repeat);
+    };
   }, [pathname]);
 }
 

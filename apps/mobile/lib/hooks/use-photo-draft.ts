@@ -25,6 +25,8 @@ export interface PhotoDraft {
   max: number;
   /** How many picked photos are still being shrunk. */
   preparing: number;
+  /** The form is on its way, so its photos can't change. */
+  sending: boolean;
   denied: PhotoSource | null;
   problem: string | null;
   add: (source: PhotoSource) => Promise<void>;
@@ -58,6 +60,7 @@ export function usePhotoDraft(formName: string, max: number): PhotoDraft {
   const name = `${formName}:photos`;
   const photos = useDraft<DraftPhoto[]>(name) ?? none;
   const [preparing, setPreparing] = useState(0);
+  const [sending, setSending] = useState(false);
   const [denied, setDenied] = useState<PhotoSource | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
 
@@ -110,6 +113,15 @@ export function usePhotoDraft(formName: string, max: number): PhotoDraft {
     void photosPickedBeforeRestart().then((picked) => keepRecovered(picked));
   }, [name]);
 
+  async function sendWithPhotos<Result>(send: (ids: string[]) => Promise<Result>): Promise<Result> {
+    const ids = await Promise.all(current().map(({ file, id }) => id ?? upload(file)));
+    return send(ids).catch(async (error) => {
+      // The server sweeps photos that stay unattached for a week.
+      if (!isRefusal(error, 'photo_missing')) throw error;
+      return send(await Promise.all(current().map(({ file }) => upload(file))));
+    });
+  }
+
   function remove(file: string): void {
     setProblem(null);
     writeDraft(
@@ -123,6 +135,7 @@ export function usePhotoDraft(formName: string, max: number): PhotoDraft {
     photos,
     max,
     preparing,
+    sending,
     denied,
     problem,
     remove,
@@ -144,12 +157,8 @@ export function usePhotoDraft(formName: string, max: number): PhotoDraft {
 
     async submit(send) {
       if (preparing > 0) throw new Error('A photo is still being prepared. Try again in a moment');
-      const ids = await Promise.all(current().map(({ file, id }) => id ?? upload(file)));
-      const result = await send(ids).catch(async (error) => {
-        // The server sweeps photos that stay unattached for a week.
-        if (!isRefusal(error, 'photo_missing')) throw error;
-        return send(await Promise.all(current().map(({ file }) => upload(file))));
-      });
+      setSending(true);
+      const result = await sendWithPhotos(send).finally(() => setSending(false));
       current().forEach(({ file }) => remove(file));
       return result;
     },

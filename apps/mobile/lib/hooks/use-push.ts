@@ -15,13 +15,13 @@ export function usePush(): void {
   const saved = useAccount().user.pushToken;
   const online = useOnline();
   const pathname = usePathname();
-  const [token, setToken] = useState<string | null>();
+  const [token, setToken] = useState<string | null>(null);
 
   useEffect(() => void gateway.register().then(setToken), []);
 
   useEffect(() => {
     // A failure here is tried again when the connection returns.
-    if (online && token !== undefined && token !== saved) {
+    if (online && token && token !== saved) {
       updateProfile({ pushToken: token }).catch(() => undefined);
     }
   }, [online, token, saved]);

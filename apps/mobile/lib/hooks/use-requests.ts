@@ -18,9 +18,7 @@ export const useRequest = (id: string): UseQueryResult<RequestDetail> =>
 export const afterRequestChange = [keys.requestLists, keys.slots, keys.catalogue];
 
 /** A write that answers with a request, which is shown at once. */
-export const requestCommand = <Args extends unknown[]>(
-  write: (...args: Args) => Promise<RequestDetail>,
-) =>
+const requestCommand = <Args extends unknown[]>(write: (...args: Args) => Promise<RequestDetail>) =>
   command(
     async (...args: Args) => {
       const request = await write(...args);

@@ -22,7 +22,6 @@ const light = {
 };
 
 export type Palette = typeof light;
-export type Colour = keyof Palette;
 
 const dark: Palette = {
   page: '#0F0F0F',

@@ -21,7 +21,7 @@ export function TextField<Values extends FieldValues, Output>(
   props: TextFieldProps<Values, Output>,
 ): ReactNode {
   const { form, name, label, hint, optional, limit, parse = String, tidy, ...input } = props;
-  const { field, fieldState } = useController({ control: form.control, name });
+  const { field, fieldState, formState } = useController({ control: form.control, name });
   const { ref, onChange, onBlur } = field;
   const submit = use(SubmitContext);
   const value = String(field.value ?? '');
@@ -39,6 +39,8 @@ export function TextField<Values extends FieldValues, Output>(
         aria-label={label}
         value={value}
         invalid={error !== undefined}
+        // Words typed during a save would be dropped with its draft.
+        readOnly={input.multiline && formState.isSubmitting}
         style={input.multiline && { minHeight: 88 }}
         onChangeText={(typed) => onChange(parse(typed))}
         onSubmitEditing={input.multiline || tidy ? undefined : submit}
