@@ -112,7 +112,11 @@ export default defineConfig(
       ...forbidImports(barrels, zones, http, platform),
     },
   },
-  { files: ['apps/mobile/lib/api/**'], rules: forbidImports(barrels, zones, platform) },
+  {
+    files: ['apps/mobile/lib/api/**'],
+    ignores: tests,
+    rules: forbidImports(barrels, zones, platform),
+  },
   { files: ['apps/mobile/lib/device/**'], rules: forbidImports(barrels, zones, http) },
   {
     files: ['apps/mobile/{app,components,lib}/**'],
