@@ -111,6 +111,20 @@ describe.each(databases)('on %s', (database) => {
     expect(readdirSync(install.folder)).toEqual([]);
   });
 
+  test('a backup from before a migration is restored, and migrated at the next start', async () => {
+    const { install, resident, file } = await livedInInstall();
+    const issue = await resident.post('/issues', leakingTap);
+    await install.run(['backup', file]);
+    const contents = gunzipSync(readFileSync(file)).toString();
+    writeFileSync(file, gzipSync(contents.replace(/"schema":"[^"]+"/, '"schema":"003-requests"')));
+
+    const target = await newInstall(database);
+    expect(await target.run(['restore', file])).toMatchObject(success);
+    const restored = resident.on(await target.serve());
+    expect(await restored.get(`/requests/${issue.id}`)).toEqual(issue);
+    expect(await restored.get('/events')).toMatchObject({ items: [] });
+  });
+
   test('a damaged file restores nothing, and a database with data is left alone', async () => {
     const { install, file } = await livedInInstall();
     await install.run(['backup', file]);

@@ -2,7 +2,7 @@ import { sql, type Kysely } from 'kysely';
 import { version } from '../../../package.json';
 import { openDatabase, type DatabaseLocation } from '../database';
 import { inSnapshot } from '../database/dialects';
-import { latestMigration } from '../database/migrations';
+import { latestMigration, migrate } from '../database/migrations';
 import { OperatorError } from '../errors';
 import { readBackupFile, writeBackupFile, type Batch } from './file';
 import { backedUpTables } from './tables';
@@ -40,18 +40,24 @@ export async function backUp(location: DatabaseLocation, path: string): Promise<
 /** Fills an empty database with all of a backup, or with none of it. Returns the row count. */
 export async function restore(location: DatabaseLocation, path: string): Promise<number> {
   const backup = await readBackupFile(path);
-  if (backup.schema !== latestMigration) {
-    const age = backup.schema > latestMigration ? 'a newer' : 'an older';
+  if (backup.schema > latestMigration) {
     throw new OperatorError(
-      `${path} was written by ${age} version. Restore it with version ${backup.version}.`,
+      `${path} was written by a newer version. Restore it with version ${backup.version}.`,
     );
   }
 
-  const { db } = await openDatabase(location);
+  // The rows go into the schema that wrote them, and the next start migrates them from there.
+  const { db } = await openDatabase(location, { upTo: backup.schema });
   try {
+    const isTooNew = (await migrate(db, backup.schema)) !== backup.schema;
     return await db.transaction().execute(async (tx) => {
       if (await tx.selectFrom('buildings').select('id').executeTakeFirst()) {
         throw new OperatorError('This database already has data. Restore into an empty one.');
+      }
+      if (isTooNew) {
+        throw new OperatorError(
+          `${path} is from an older version. Restore it into a database that no server has opened.`,
+        );
       }
       await tx.deleteFrom('setupTokens').execute();
 

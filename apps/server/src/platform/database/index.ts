@@ -41,7 +41,7 @@ function connect({ databaseUrl, dataDir }: DatabaseLocation): Database {
 /** Connects and brings the schema up to date. With `mustExist`, it never creates a database. */
 export async function openDatabase(
   location: DatabaseLocation,
-  { mustExist = false } = {},
+  { mustExist = false, upTo }: { mustExist?: boolean; upTo?: string } = {},
 ): Promise<Database> {
   const { databaseUrl, dataDir } = location;
   const place = databaseUrl ? 'at DATABASE_URL' : `in ${dataDir}`;
@@ -52,7 +52,7 @@ export async function openDatabase(
   try {
     database = connect(location);
     if (mustExist && !(await isInitialised(database.db))) throw missing;
-    await migrate(database.db);
+    await migrate(database.db, upTo);
     return database;
   } catch (error) {
     await database?.db.destroy();

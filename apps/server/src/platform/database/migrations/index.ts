@@ -26,16 +26,18 @@ async function appliedMigrations(db: Kysely<Tables>): Promise<string[]> {
 export const isInitialised = async (db: Kysely<Tables>): Promise<boolean> =>
   (await appliedMigrations(db)).length > 0;
 
-export async function migrate(db: Kysely<Tables>): Promise<void> {
+/** Only ever goes forward. Returns the last migration that the database then has. */
+export async function migrate(db: Kysely<Tables>, upTo = latestMigration): Promise<string> {
   const applied = await appliedMigrations(db);
   if (applied.some((name) => !(name in migrations))) {
     throw new OperatorError(
       'This database was written by a newer version. Upgrade the server to use it.',
     );
   }
-  if (applied.length === Object.keys(migrations).length) return;
+  if (applied.includes(upTo)) return applied.sort().at(-1)!;
 
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
-  const { error } = await migrator.migrateToLatest();
+  const { error } = await migrator.migrateTo(upTo);
   if (error) throw error;
+  return upTo;
 }
