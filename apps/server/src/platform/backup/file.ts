@@ -2,6 +2,7 @@
 // It holds no SQL, so either database can read what the other wrote.
 import { createReadStream, createWriteStream, existsSync } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
+import { pipeline as connect } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import * as z from 'zod';
@@ -75,8 +76,10 @@ export async function writeBackupFile(
 
 // Not node:readline, which reads a thousand lines ahead: a line here can hold megabytes of photos.
 async function* jsonLines(path: string): AsyncGenerator<unknown> {
+  // Either stream's error is thrown by the loop, so the callback has nothing to do.
+  const unzipped = connect(createReadStream(path), createGunzip(), () => {});
   let unfinished = '';
-  for await (const chunk of createReadStream(path).compose(createGunzip()).setEncoding('utf8')) {
+  for await (const chunk of unzipped.setEncoding('utf8')) {
     const lines = (chunk as string).split('\n');
     lines[0] = unfinished + lines[0];
     unfinished = lines.pop()!;
